@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    'module:react-native-dotenv',
+    ['inline-import', { extensions: ['.sql'] }],
+  ],
+};
