@@ -1,0 +1,5 @@
+from django.urls import path
+
+from releases.views import VersionView
+
+urlpatterns = [path("version", VersionView.as_view())]
