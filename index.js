@@ -1,0 +1,13 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeDependencies } from './src/services/createNativeDependencies';
+
+const dependencies = createNativeDependencies();
+
+function ReleaseApp() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => ReleaseApp);

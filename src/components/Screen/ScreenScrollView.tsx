@@ -1,0 +1,19 @@
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { screenContentStyles } from './Screen.styles';
+
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollViewProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        screenContentStyles.container,
+        screenContentStyles.spaced,
+        contentContainerStyle,
+      ]}
+      {...scrollViewProps}
+    />
+  );
+}

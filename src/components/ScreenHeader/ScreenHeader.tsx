@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { AppText } from '../AppText/AppText';
+import { IconButton } from '../IconButton/IconButton';
+import { screenHeaderStyles } from './ScreenHeader.styles';
+
+const NAVIGATION_BUTTONS = {
+  back: { icon: ChevronLeftIcon, label: 'Back' },
+  close: { icon: XIcon, label: 'Close' },
+};
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** A short line above the title. */
+  label?: string;
+  titleColor?: ColorName;
+  navigationButton?: 'back' | 'close' | 'none';
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  label,
+  titleColor,
+  navigationButton = 'back',
+  trailing,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+
+  function closeScreen(): void {
+    // A second tap during the closing transition would close the next screen too.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <View style={screenHeaderStyles.header}>
+      {navigationButton !== 'none' && (
+        <IconButton
+          {...NAVIGATION_BUTTONS[navigationButton]}
+          onPress={closeScreen}
+        />
+      )}
+      <View style={screenHeaderStyles.titles}>
+        {label ? (
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+            {label}
+          </AppText>
+        ) : null}
+        {title ? (
+          <AppText role="heading" variant="title" color={titleColor}>
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { between, count, desc, eq } from 'drizzle-orm';
+import type { Charm } from '../../domain/charms/charm';
+import type { LocalDate } from '../../domain/dates/localDate';
+import type { QueryBuilder } from '../database';
+import { charmTable } from '../schema';
+
+/** Newest first. */
+export function listNewestCharms(
+  db: QueryBuilder,
+  limit: number,
+): Promise<Charm[]> {
+  return db
+    .select()
+    .from(charmTable)
+    .orderBy(desc(charmTable.earnedOn), desc(charmTable.earnedAt))
+    .limit(limit);
+}
+
+/** Both dates are inclusive. */
+export async function countCharmsBetween(
+  db: QueryBuilder,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<number> {
+  const [{ charmCount }] = await db
+    .select({ charmCount: count() })
+    .from(charmTable)
+    .where(between(charmTable.earnedOn, startDate, endDate));
+  return charmCount;
+}
+
+export async function insertCharm(
+  db: QueryBuilder,
+  charm: Charm,
+): Promise<void> {
+  await db.insert(charmTable).values(charm);
+}
+
+export async function deleteCharmOfTask(
+  db: QueryBuilder,
+  taskId: string,
+): Promise<void> {
+  await db.delete(charmTable).where(eq(charmTable.taskId, taskId));
+}

@@ -1,0 +1,29 @@
+import {
+  addDays,
+  getWeekday,
+  type LocalDate,
+  type Weekday,
+} from '../dates/localDate';
+
+export interface Recurring {
+  id: string;
+  title: string;
+  typeId: string;
+  weekdays: Weekday[];
+  active: boolean;
+  lastGeneratedOn: LocalDate | null;
+}
+
+/** Westward travel can move the local date back by up to 2 days. */
+const MAX_DATE_REGRESSION_DAYS = 2;
+
+export function isRecurringDue(
+  { active, weekdays, lastGeneratedOn }: Recurring,
+  today: LocalDate,
+): boolean {
+  const isAlreadyGenerated =
+    lastGeneratedOn !== null &&
+    lastGeneratedOn >= today &&
+    lastGeneratedOn <= addDays(today, MAX_DATE_REGRESSION_DAYS);
+  return active && weekdays.includes(getWeekday(today)) && !isAlreadyGenerated;
+}

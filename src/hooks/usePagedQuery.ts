@@ -1,0 +1,31 @@
+import { useCallback, useState } from 'react';
+import type { AppThunk } from '../redux/store';
+import { useQuery, type QueryResult } from './useQuery';
+
+export interface PagedQueryResult<Row> extends QueryResult<Row[]> {
+  hasNextPage: boolean;
+  loadNextPage: () => void;
+}
+
+/**
+ * `useQuery` with a row limit that grows by `pageSize`. Every load reads from the
+ * first row, so an edit or an Undo cannot leave a stale or repeated row.
+ */
+export function usePagedQuery<Row>(
+  createThunk: (limit: number) => AppThunk<Promise<Row[]>>,
+  pageSize: number,
+): PagedQueryResult<Row> {
+  const [limit, setLimit] = useState(pageSize);
+  const result = useQuery(
+    useCallback(() => createThunk(limit), [createThunk, limit]),
+  );
+  const hasNextPage = result.data?.length === limit;
+
+  function loadNextPage(): void {
+    if (hasNextPage) {
+      setLimit(limit + pageSize);
+    }
+  }
+
+  return { ...result, hasNextPage, loadNextPage };
+}

@@ -1,0 +1,29 @@
+import { CharmEarnedView } from './components/CharmEarnedView';
+import { DayCompleteView } from './components/DayCompleteView';
+import { FaceDownView } from './components/FaceDownView';
+import { FaceUpView } from './components/FaceUpView';
+import { useCardDraw } from './useCardDraw';
+
+export function CardDrawScreen() {
+  const { view, turnCard, completeDrawnTask, skipDrawnTask, endSession } =
+    useCardDraw();
+
+  switch (view.kind) {
+    case 'faceDown':
+      return <FaceDownView onTurn={turnCard} />;
+    case 'faceUp':
+      return (
+        <FaceUpView
+          task={view.task}
+          entrance={view.entrance}
+          onDone={completeDrawnTask}
+          onSkip={skipDrawnTask}
+          onEndSession={endSession}
+        />
+      );
+    case 'charmEarned':
+      return <CharmEarnedView charm={view.charm} />;
+    case 'dayComplete':
+      return <DayCompleteView onEndSession={endSession} />;
+  }
+}

@@ -1,0 +1,5 @@
+import type { Timestamp } from '../../domain/dates/localDate';
+
+export interface Clock {
+  getTimestamp(): Timestamp;
+}

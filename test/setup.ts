@@ -1,0 +1,5 @@
+import { setTimeZone } from './timeZone';
+
+afterEach(() => {
+  setTimeZone('UTC');
+});

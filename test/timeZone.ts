@@ -1,0 +1,4 @@
+/** Each test starts in UTC. */
+export function setTimeZone(timeZone) {
+  globalThis.setProcessTimeZone(timeZone);
+}
