@@ -1,0 +1,5 @@
+from django.urls import path
+
+from sorting.views import SortView
+
+urlpatterns = [path("sort", SortView.as_view())]
