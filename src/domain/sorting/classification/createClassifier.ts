@@ -1,17 +1,10 @@
 import type { LifeArea } from '../../profile/profile';
-import {
-  DEFAULT_TYPE_IDS,
-  type DefaultTypeName,
-} from '../../taskTypes/taskType';
+import { DEFAULT_TYPE_IDS } from '../../taskTypes/taskType';
 import { normalizeForSearch } from '../../text/text';
+import { classifyByKeywords } from './classifyByKeywords';
+import { createCorrectionFinder } from './createCorrectionFinder';
+import { tokenizeNormalizedTitle } from './tokenizeTitle';
 import type { TypeCorrection } from './typeCorrection';
-
-const KEYWORDS: [DefaultTypeName, string[]][] = [
-  ['Contact', ['call', 'email', 'text', 'reply']],
-  ['Work', ['report', 'slides', 'meeting', 'invoice']],
-  ['Errands', ['buy', 'pay', 'book', 'return']],
-  ['Chores', ['clean', 'wash', 'laundry', 'dishes']],
-];
 
 export interface ClassifierOptions {
   lifeArea: LifeArea;
@@ -25,16 +18,22 @@ export interface Classification {
   isTypeLearned: boolean;
 }
 
-export function createClassifier(
-  _options: ClassifierOptions,
-): (title: string) => Classification {
+/** Indexes `corrections`, so create one classifier for all the titles of a capture. */
+export function createClassifier({
+  lifeArea,
+  corrections,
+}: ClassifierOptions): (title: string) => Classification {
+  const findCorrection = createCorrectionFinder(corrections);
+
   return title => {
-    const words = normalizeForSearch(title).split(' ');
-    const match = KEYWORDS.find(([, keywords]) =>
-      keywords.some(keyword => words.includes(keyword)),
-    );
+    const normalizedTitle = normalizeForSearch(title);
+    const correction = findCorrection(normalizedTitle);
+    if (correction) {
+      return { typeId: correction.typeId, isTypeLearned: true };
+    }
+    const words = tokenizeNormalizedTitle(normalizedTitle);
     return {
-      typeId: DEFAULT_TYPE_IDS[match?.[0] ?? 'Other'],
+      typeId: DEFAULT_TYPE_IDS[classifyByKeywords(words, lifeArea)],
       isTypeLearned: false,
     };
   };

@@ -1,12 +1,5 @@
 import { normalizeForSearch } from '../../text/text';
-
-/** Determiners and adverbs that would hide a phrase ("make the bed") or a leading verb. */
-const IGNORED_WORDS = new Set(
-  `a an the my our your his her their some
-  actually also definitely finally just maybe please probably quickly really urgent urgently`.split(
-    /\s+/,
-  ),
-);
+import { IGNORED_WORDS, PARTICLES, SEPARABLE_VERBS } from './wordLists';
 
 /** A possessive ending, or any other apostrophe. */
 const APOSTROPHE = /'s\b|'/g;
@@ -14,13 +7,25 @@ const APOSTROPHE = /'s\b|'/g;
 /** ASCII letters and digits, and the Unicode blocks that hold the letters of other scripts. */
 const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g;
 
-/** `normalizedTitle` is a result of `normalizeForSearch`. */
-export function splitWords(normalizedTitle: string): string[] {
-  const words = normalizedTitle.replace(APOSTROPHE, '').match(WORD) ?? [];
-  return words.filter(word => !IGNORED_WORDS.has(word));
+/** "pick kids up" becomes "pick up kids". */
+function joinPhrasalVerb(words: string[]): string[] {
+  const verb = words[0];
+  const lastWord = words[words.length - 1];
+  return SEPARABLE_VERBS.has(verb) && PARTICLES.has(lastWord)
+    ? [verb, lastWord, ...words.slice(1, -1)]
+    : words;
 }
 
-/** The words of `title` in lower case, without accents, punctuation, emoji or determiners. */
+/** `tokenizeTitle` for a result of `normalizeForSearch`. */
+export function tokenizeNormalizedTitle(normalizedTitle: string): string[] {
+  const words = normalizedTitle.replace(APOSTROPHE, '').match(WORD) ?? [];
+  return joinPhrasalVerb(words.filter(word => !IGNORED_WORDS.has(word)));
+}
+
+/**
+ * The words of `title` in lower case, without accents, punctuation, emoji or determiners, and with
+ * the two parts of a phrasal verb adjacent.
+ */
 export function tokenizeTitle(title: string): string[] {
-  return splitWords(normalizeForSearch(title));
+  return tokenizeNormalizedTitle(normalizeForSearch(title));
 }
