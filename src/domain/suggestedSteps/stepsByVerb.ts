@@ -22,12 +22,14 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
     'Open the chat and type a hello.',
   'email, e mail, send email, write email':
     'Open a new email and fill in the subject.',
-  'reply, respond, answer, get back to, write back':
+  'reply, respond, answer, get back to, write back, return email':
     'Open their message and read it once.',
   forward: 'Find the message to pass on.',
   rsvp: 'Find the invitation and check the date.',
-  'contact, reach out, get in touch, touch base, check in with, catch up with':
+  'contact, reach out, get in touch, touch base, check in with, check in on, catch up with':
     'Find their contact details.',
+  'check on': { Contact: 'Open the chat and type a hello.' },
+  'post letter, mail letter': 'Find an envelope and a stamp.',
   'follow up, chase, chase up, nudge': 'Find the last message about it.',
   'ask, enquire, inquire, consult, check with':
     'Write your question in one line.',
@@ -50,8 +52,9 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
   },
 
   // Shopping and going out
-  'buy, purchase': 'Choose where you will get it.',
-  'shop, shopping, go shopping, grocery shopping, food shop, groceries, buy groceries, get groceries, do shopping':
+  'buy, purchase, go buy': 'Choose where you will get it.',
+  'get, grab, go get': { Errands: 'Choose where you will go for it.' },
+  'shop, shopping, go shopping, grocery shopping, food shop, groceries, buy groceries, get groceries, do shopping, go grocery shopping, write shopping list, make shopping list, make grocery list':
     'Write the first three things on the list.',
   'order, reorder, preorder, pre order': 'Open the site you would order from.',
   'restock, stock up, top up, refill': 'Check how much is left.',
@@ -72,13 +75,15 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
     Errands: 'Check how long it takes to get there.',
   },
   attend: 'Check when and where it starts.',
-  'rent, hire': 'Look up one option and its price.',
+  'hire, rent car, rent van, get quote, get quotes':
+    'Look up one option and its price.',
   borrow: 'Think of one person or place that has it.',
   'get gas, get petrol, get fuel, refuel':
     'Pick a station that is on your way.',
 
   // Personal admin
-  'pay, pay off, pay back, repay, settle, reimburse': 'Look up the amount.',
+  'pay, pay off, pay back, repay, settle, reimburse, send money, send payment':
+    'Look up the amount.',
   'transfer, deposit, withdraw': {
     Errands: 'Check the details you will need.',
   },
@@ -112,27 +117,31 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
   'activate, reset': 'Find the instructions and read the first line.',
   'print, print out, print off': 'Find the file and open it.',
   'scan, photocopy, fax': 'Find the first page and lay it flat.',
+  'open mail, open post': 'Open just the one on top.',
+  'change password, reset password': 'Open the page where you sign in.',
   shred: 'Gather the papers into one pile.',
 
   // Cleaning and tidying
-  'clean, deep clean': { Chores: 'Pick one small patch and clean only that.' },
+  'clean, deep clean': 'Pick one small part and clean only that.',
+  clear: 'Pick one small part and clear only that.',
   'clean up, cleanup, tidy, tidy up, clear up, straighten up': {
     Chores: 'Put three things back where they live.',
     default: 'Pick one small part and tidy only that.',
   },
-  'clean out, clear, clear out, declutter, purge':
-    'Find one thing that can go.',
+  'clean out, clear out, declutter, purge': 'Find one thing that can go.',
   'organise, organize, reorganise, reorganize, sort, sort out, arrange, rearrange':
     {
       Chores: 'Pick one small corner and start there.',
       default: 'Jot down the first three things it needs.',
     },
   'put away, put back, unpack': 'Put just one thing where it lives.',
-  'wash, rinse, soak': { Chores: 'Get out what you wash it with.' },
+  'wash, rinse, soak': { Chores: 'Set out what you will wash it with.' },
   'wash up, washing up, do washing up, dishes, do dishes, wash dishes':
     'Run the water and wash one cup.',
   'laundry, do laundry, do washing, start laundry, wash clothes, wash towels, wash sheets, wash bedding, put wash on, put washing on':
     'Gather one load into the basket.',
+  'hang out washing, hang up washing, hang out laundry, hang up laundry':
+    'Move it all into the basket.',
   fold: 'Fold the one on top.',
   'iron, ironing, do ironing': { Chores: 'Set up the ironing board.' },
   'vacuum, hoover, vacuuming, hoovering': {
@@ -148,8 +157,10 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
   'empty, unload': { Chores: 'Go and see how full it is.' },
   'empty dishwasher, unload dishwasher': 'Put away just the cups.',
   load: { Chores: 'Put the first three things in.' },
-  'take out, put out': { Chores: 'Go to it and get it ready to carry.' },
-  'take out trash, take out rubbish, take out garbage, take trash out, take rubbish out':
+  'take out, put out': { Chores: 'Go to it and see what there is to carry.' },
+  'take out bins, take out bin, put out bins, put out bin':
+    'Slip your shoes on.',
+  'take out trash, take out rubbish, take out garbage':
     'Tie up one bag and put it by the door.',
   'throw out, throw away, get rid of, dispose of, recycle':
     'Pick out the first thing that can go.',
@@ -190,7 +201,7 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
   },
   decorate: 'Choose the spot where you will begin.',
   measure: { Chores: 'Find the tape measure.' },
-  move: { Chores: 'Clear a space where it will go.' },
+  move: 'Decide where it will go.',
   'charge, recharge': { Chores: 'Find the charger.' },
   'back up, backup': 'Check that there is room for the copy.',
   'mow, cut grass, cut lawn': 'Put your shoes on and get the mower out.',
@@ -200,20 +211,24 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
   'prune, trim, cut back': { Chores: 'Fetch what you will cut with.' },
   'rake, shovel, dig': { Chores: 'Put your shoes on and fetch the tool.' },
   feed: 'Get the food out.',
-  'walk dog, walk dogs, take dog out': 'Put your shoes on and call the dog.',
-  'groom, brush': 'Go and find the brush.',
+  'walk dog, walk dogs, take out dog': 'Put your shoes on and call the dog.',
+  'groom, brush': 'Pick up the brush.',
 
   // Work and study
   'write, write up, draft, compose': 'Write one rough sentence.',
-  'outline, brainstorm, list, make list':
-    'Jot down three points, in any order.',
+  list: {
+    Errands: 'Write one line about the first item.',
+    default: 'Jot down three points, in any order.',
+  },
+  'outline, brainstorm, make list': 'Jot down three points, in any order.',
   'edit, rewrite, proofread': 'Open it and look at just the first part.',
   'review, go over, go through, look over, look at, evaluate, assess, audit':
     'Look at the first part and note one thing.',
-  'finish, finish off, complete, finalise, finalize, continue, work on, wrap up':
-    'Find the place where you left off.',
+  'complete, finalise, finalize, work on, wrap up':
+    'Have a look at what is left to do.',
+  'finish, finish off, continue': 'Find the place where you left off.',
   'prepare, prep, get ready': 'List three things you want to have ready.',
-  plan: 'Jot down three things it should include.',
+  'plan, make plan': 'Jot down three things it should include.',
   'create, design, develop': 'Sketch the roughest version on paper.',
   'update, upgrade': 'Have a look at how it stands now.',
   'study, revise, memorise, memorize': 'Open your notes and read one part.',
@@ -254,14 +269,18 @@ export const STEPS_BY_VERB: Record<string, VerbStep> = {
     'Put your shoes on.',
   'exercise, workout, gym, go to gym, yoga, do yoga':
     'Change into something easy to move in.',
+  'work out': 'Find a little space and set out what you need.',
   'swim, go swimming': 'Put your swimming things in a bag.',
   stretch: 'Roll your shoulders slowly, three times.',
-  'meditate, breathe, relax, rest': 'Sit down and take three slow breaths.',
+  'meditate, breathe, relax, rest, take break':
+    'Sit down and take three slow breaths.',
   'sleep, nap, take nap, go to bed': 'Dim the lights.',
   'shower, bathe, take shower, take bath, have shower, have bath, wash hair': {
     Other: 'Set out a towel.',
   },
   'take medicine, take medication, take meds, take pills, take tablets, take vitamins':
     'Pour a glass of water.',
+  'paint nails': 'Choose a colour.',
+  eat: 'Have a look at what there is.',
   drink: 'Fetch a glass or a cup.',
 };
