@@ -34,6 +34,7 @@ test.each([
 
 test.each([
   ['the verb', 'buy paint', 'buy milk'],
+  ['a verb phrase', 'send an email to sam', 'send an email to jo'],
   ['the verb, which has no object', 'buy', 'buy milk'],
   ['a generic word', 'buy blue paint', 'buy blue cheese'],
   ['a clock time', 'call sam at 3pm', 'call jo at 3pm'],

@@ -29,14 +29,21 @@ function isDistinctive(word: string): boolean {
   return !GENERIC_WORDS.has(word) && !NUMBER_OR_INITIAL.test(word);
 }
 
+/** Without an object, the end of the verb phrase is the subject: "wash hair", "stretch". */
+function listDistinctiveWords(
+  words: string[],
+  verbWordCount: number,
+): string[] {
+  const objectWords = words.slice(verbWordCount).filter(isDistinctive);
+  return objectWords.length > 0
+    ? objectWords
+    : words.filter(isDistinctive).slice(-1);
+}
+
 export function getTitleFeatures(normalizedTitle: string): TitleFeatures {
   const words = tokenizeNormalizedTitle(normalizedTitle);
   const verb = findLeadingVerb(words);
-  const contentWords = words.filter(isDistinctive);
-  const objectWords = words.slice(1).filter(isDistinctive);
-  // A verb without an object is itself the subject: "stretch for 10 minutes".
-  const distinctiveWords =
-    verb && objectWords.length > 0 ? objectWords : contentWords;
+  const distinctiveWords = listDistinctiveWords(words, verb?.words.length ?? 0);
   return {
     verbTypeName: verb?.typeName,
     distinctiveWords,
