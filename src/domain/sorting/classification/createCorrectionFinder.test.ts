@@ -1,10 +1,11 @@
+import { DEFAULT_TYPE_IDS } from '../../taskTypes/taskType';
 import { createCorrectionFinder } from './createCorrectionFinder';
 
 /** `correctedTitles` is newest first. */
-function findCorrectedTitle(title, correctedTitles) {
+function findCorrectedTitle(title, correctedTitles, typeId = 'user-type') {
   const corrections = correctedTitles.map(normalizedTitle => ({
     normalizedTitle,
-    typeId: 'user-type',
+    typeId,
     updatedAt: '2027-01-13T10:00:00.000Z',
   }));
   return createCorrectionFinder(corrections)(title)?.normalizedTitle;
@@ -34,6 +35,7 @@ test.each([
 
 test.each([
   ['the verb', 'buy paint', 'buy milk'],
+  ['a verb without a type', 'check oil', 'check weather'],
   ['a verb phrase', 'send an email to sam', 'send an email to jo'],
   ['the verb, which has no object', 'buy', 'buy milk'],
   ['a generic word', 'buy blue paint', 'buy blue cheese'],
@@ -48,6 +50,18 @@ test.each([
     expect(findCorrectedTitle(title, [correctedTitle])).toBeUndefined();
   },
 );
+
+test('a correction to a default type applies across verbs of one type', () => {
+  expect(
+    findCorrectedTitle('order paint', ['buy paint'], DEFAULT_TYPE_IDS.Chores),
+  ).toBe('buy paint');
+});
+
+test('a correction to a default type does not apply when only one title has a verb', () => {
+  expect(
+    findCorrectedTitle('call the gym', ['gym'], DEFAULT_TYPE_IDS.Errands),
+  ).toBeUndefined();
+});
 
 test('the newest of two similar corrections wins', () => {
   const correctedTitles = ['scales on guitar', 'guitar chords'];

@@ -1,3 +1,4 @@
+import { DEFAULT_TYPE_IDS } from '../../taskTypes/taskType';
 import { createSubstringSearch } from './createSubstringSearch';
 import {
   areTitlesSimilar,
@@ -6,6 +7,22 @@ import {
 } from './titleSimilarity';
 import type { TypeCorrection } from './typeCorrection';
 import { getInvariantPrefix } from './wordForms';
+
+/**
+ * A default type names an action, so both titles need the same type of verb, or none: "gym" as
+ * Errands says nothing about "call the gym". A user-made type such as "Fitness" names a subject.
+ */
+function isCorrectionApplicable(
+  typeId: string,
+  correctedTitle: TitleFeatures,
+  title: TitleFeatures,
+): boolean {
+  const isDefaultType = Object.values(DEFAULT_TYPE_IDS).includes(typeId);
+  if (isDefaultType && correctedTitle.verbTypeName !== title.verbTypeName) {
+    return false;
+  }
+  return areTitlesSimilar(correctedTitle, title);
+}
 
 /**
  * Returns a function that finds the correction of the same title, else the newest correction of a
@@ -35,7 +52,11 @@ export function createCorrectionFinder(
   function findSimilarIndex(normalizedTitle: string): number | undefined {
     const features = getTitleFeatures(normalizedTitle);
     return listCandidateIndexes(features).find(index =>
-      areTitlesSimilar(features, getCorrectionFeatures(index)),
+      isCorrectionApplicable(
+        corrections[index].typeId,
+        getCorrectionFeatures(index),
+        features,
+      ),
     );
   }
 

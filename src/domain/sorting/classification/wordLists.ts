@@ -26,7 +26,9 @@ export const GENERIC_WORDS = parseWordSet(
   `about after again all am and another any are around as at away back be before by down each for
   from if in into is it me more no not of off on or out over pm re so that them then these this
   those to together up us with
-  do go have need start finish try get make bit lot stuff thing things something
+  arrange begin check close consider continue do finish get go have help keep look make need open
+  put set start stop take try use
+  bit lot stuff thing things something
   big small little large new old good first last next other extra quick spare
   black white grey gray red green blue yellow brown pink
   one two three four five six seven eight nine ten
