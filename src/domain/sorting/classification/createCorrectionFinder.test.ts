@@ -63,6 +63,12 @@ test('a correction to a default type does not apply when only one title has a ve
   ).toBeUndefined();
 });
 
+test('a correction to a default type needs more than a shared first word', () => {
+  expect(
+    findCorrectedTitle('school fees', ['school essay'], DEFAULT_TYPE_IDS.Work),
+  ).toBeUndefined();
+});
+
 test('the newest of two similar corrections wins', () => {
   const correctedTitles = ['scales on guitar', 'guitar chords'];
 

@@ -1,27 +1,24 @@
 import { DEFAULT_TYPE_IDS } from '../../taskTypes/taskType';
 import { createSubstringSearch } from './createSubstringSearch';
 import {
-  areTitlesSimilar,
   getTitleFeatures,
+  haveSameAction,
+  haveSameSubject,
   type TitleFeatures,
 } from './titleSimilarity';
 import type { TypeCorrection } from './typeCorrection';
 import { getInvariantPrefix } from './wordForms';
 
-/**
- * A default type names an action, so both titles need the same type of verb, or none: "gym" as
- * Errands says nothing about "call the gym". A user-made type such as "Fitness" names a subject.
- */
+/** A default type names a kind of action. A user-made type, such as "Music", names a subject. */
 function isCorrectionApplicable(
   typeId: string,
   correctedTitle: TitleFeatures,
   title: TitleFeatures,
 ): boolean {
   const isDefaultType = Object.values(DEFAULT_TYPE_IDS).includes(typeId);
-  if (isDefaultType && correctedTitle.verbTypeName !== title.verbTypeName) {
-    return false;
-  }
-  return areTitlesSimilar(correctedTitle, title);
+  return isDefaultType
+    ? haveSameAction(correctedTitle, title)
+    : haveSameSubject(correctedTitle, title);
 }
 
 /**

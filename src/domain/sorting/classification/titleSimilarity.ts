@@ -5,7 +5,7 @@ import { listWordForms } from './wordForms';
 import { AMERICAN_SPELLINGS, GENERIC_WORDS } from './wordLists';
 
 /** The first distinctive word usually names the subject: "guitar scales", "guitar chords". */
-const FIRST_WORD_WEIGHT = 2;
+const SUBJECT_WORD_WEIGHT = 2;
 
 /** A count, a clock time, an ordinal or one letter: "12", "3pm", "20th", "b". */
 const NUMBER_OR_INITIAL = /^(\d+(am|pm|st|nd|rd|th)?|[a-z])$/;
@@ -65,21 +65,47 @@ function haveConflictingVerbs(
 }
 
 /** The weight of the distinctive words of `title` that `other` has, minus that of the rest. */
-function getOverlapScore(title: TitleFeatures, other: TitleFeatures): number {
+function getOverlapScore(
+  title: TitleFeatures,
+  other: TitleFeatures,
+  firstWordWeight: number,
+): number {
   return title.formsByDistinctiveWord.reduce((score, forms, index) => {
-    const weight = index === 0 ? FIRST_WORD_WEIGHT : 1;
+    const weight = index === 0 ? firstWordWeight : 1;
     const isShared = forms.some(form => other.allForms.includes(form));
     return isShared ? score + weight : score - weight;
   }, 0);
 }
 
-/** True when the verbs agree and the shared distinctive words outweigh the unshared ones. */
-export function areTitlesSimilar(
+function haveMostlySharedWords(
+  first: TitleFeatures,
+  second: TitleFeatures,
+  firstWordWeight = 1,
+): boolean {
+  const score =
+    getOverlapScore(first, second, firstWordWeight) +
+    getOverlapScore(second, first, firstWordWeight);
+  return score > 0;
+}
+
+/** The strict similarity: "buy paint" and "order paint brushes", but not "gym" and "call the gym". */
+export function haveSameAction(
+  first: TitleFeatures,
+  second: TitleFeatures,
+): boolean {
+  return (
+    first.verbTypeName === second.verbTypeName &&
+    haveMostlySharedWords(first, second)
+  );
+}
+
+/** The loose similarity: "practise guitar scales" and "guitar chords". */
+export function haveSameSubject(
   first: TitleFeatures,
   second: TitleFeatures,
 ): boolean {
   return (
     !haveConflictingVerbs(first, second) &&
-    getOverlapScore(first, second) + getOverlapScore(second, first) > 0
+    haveMostlySharedWords(first, second, SUBJECT_WORD_WEIGHT)
   );
 }
