@@ -20,6 +20,7 @@ const STAND_INS = {
 const DEVICE_LIBRARIES = {
   group: [
     '@env',
+    '@hitotsu/os-backup',
     '@notifee/*',
     '@react-native-async-storage/*',
     '@react-native-clipboard/*',
@@ -51,6 +52,36 @@ const IMPURE_MODULES = {
     '**/components/**',
   ],
   message: 'src/domain imports no React, Redux or I/O.',
+};
+
+const NOT_IN_HERMES = 'Hermes lacks this API, although Node may have it.';
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'structuredClone', 'TextDecoder', 'WebAssembly'].map(
+      name => ({ name, message: NOT_IN_HERMES }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: NOT_IN_HERMES },
+    { object: 'Array', property: 'fromAsync', message: NOT_IN_HERMES },
+    { object: 'Map', property: 'groupBy', message: NOT_IN_HERMES },
+    { object: 'Object', property: 'groupBy', message: NOT_IN_HERMES },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]",
+      message: NOT_IN_HERMES,
+    },
+    {
+      selector: 'Literal[regex.flags=/v/]',
+      message: 'Hermes lacks the regular expression flag v.',
+    },
+  ],
 };
 
 function restrictImports(files, patterns) {
@@ -85,6 +116,11 @@ module.exports = {
           { assertFunctionNames: ['expect', 'expect*', 'fc.assert'] },
         ],
       },
+    },
+    {
+      files: ['src/**/*.ts', 'src/**/*.tsx', 'App.tsx'],
+      excludedFiles: ['*.test.ts', '*.test.tsx'],
+      rules: HERMES_RULES,
     },
     restrictImports(
       ['src/**/*.ts', 'src/**/*.tsx', 'App.tsx'],

@@ -14,6 +14,6 @@ module.exports = {
     '\\.mjs$': 'babel-jest',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee|lucide-react-native|react-redux|immer)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@notifee|lucide-react-native|react-redux|immer|uuid)/)',
   ],
 };

@@ -1,0 +1,22 @@
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+import type { ShareService } from './ShareService';
+
+export const nativeShareService: ShareService = {
+  async shareView(viewRef, fileName) {
+    // Share's FileProvider omits Android's external cache, which both libraries use by default.
+    const url = await captureRef(viewRef, {
+      format: 'png',
+      result: 'data-uri',
+    });
+    await Share.open({
+      url,
+      type: 'image/png',
+      // Android appends the extension itself.
+      filename: Platform.OS === 'android' ? fileName : `${fileName}.png`,
+      useInternalStorage: true,
+      failOnCancel: false,
+    });
+  },
+};
