@@ -1,8 +1,13 @@
 import initSqlJs from 'sql.js';
 import { SqlJsDriver } from '../dev/standIns/SqlJsDriver';
 
-const sqlJs = initSqlJs();
+// .ci/run sets SQLITE_LIBRARY to SQLite 3.9.2, the version of Android 7.
+const sqlEngine = process.env.SQLITE_LIBRARY
+  ? Promise.resolve({
+      Database: require('./AndroidSqliteDatabase').AndroidSqliteDatabase,
+    })
+  : initSqlJs();
 
 export function createTestSqlDriver() {
-  return new SqlJsDriver(sqlJs);
+  return new SqlJsDriver(sqlEngine);
 }
