@@ -9,6 +9,7 @@ SECURE_SSL_REDIRECT = config("REQUIRE_HTTPS", default=True, cast=bool)
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
+CSRF_COOKIE_SECURE = True
 
 INSTALLED_APPS = ["rest_framework", "drf_spectacular", "classifier", "quota", "releases", "sorting"]
 MIDDLEWARE = [
