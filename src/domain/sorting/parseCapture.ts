@@ -1,28 +1,44 @@
 import type { LocalDate } from '../dates/localDate';
-import { BUCKETS } from '../tasks/task';
-import { normalizeTitle } from '../tasks/taskValidation';
+import { splitClauses } from './clauses/splitClauses';
+import { markFillerPhrases } from './fillers/markFillerPhrases';
+import { removeHesitations } from './fillers/removeHesitations';
+import { applyHeadings, type TaskLine } from './lines/applyHeadings';
+import { normalizeLines } from './lines/normalizeLines';
+import { parseLine } from './lines/parseLine';
+import { splitListItems } from './lines/splitListItems';
+import { parseClause } from './parseClause';
 import type { ParsedItem } from './parsedItem';
+import { extractSchedule } from './schedule/extractSchedule';
+import { rejectDoubtfulPhrases } from './schedule/rejectDoubtfulPhrases';
+import { isDayToken } from './schedule/schedulePhrase';
+import { isWord, type Token } from './tokens/token';
 
-const BUCKET_WORD = /\b(today|tomorrow|later)\b/i;
-
-function parseClause(clauseText: string): ParsedItem {
-  const bucketWord = BUCKET_WORD.exec(clauseText)?.[0].toLowerCase();
-  const title =
-    normalizeTitle(clauseText.replace(BUCKET_WORD, '')) || clauseText;
-  return {
-    title: title.charAt(0).toUpperCase() + title.slice(1),
-    clauseText,
-    statedBucket: BUCKETS.find(bucket => bucket === bucketWord) ?? null,
-    deadline: null,
-    remainingMinutes: null,
-    weekdays: null,
-  };
+/** The "tomorrow" of "tomorrow I need to call the bank". */
+function findOpeningDay(tokens: Token[]): Token | null {
+  const token = tokens.find(
+    candidate => isWord(candidate) || isDayToken(candidate),
+  );
+  return token && isDayToken(token) ? token : null;
 }
 
-export function parseCapture(text: string, _today: LocalDate): ParsedItem[] {
-  return text
-    .split(/[\n,;]/)
-    .map(normalizeTitle)
-    .filter(Boolean)
-    .map(parseClause);
+function parseTaskLine(
+  { tokens, labelToken }: TaskLine,
+  today: LocalDate,
+): ParsedItem[] {
+  const clauses = splitClauses(markFillerPhrases(removeHesitations(tokens)));
+  let sentenceDayToken: Token | null = null;
+  return clauses.flatMap(clause => {
+    const clauseTokens = rejectDoubtfulPhrases(clause.tokens);
+    const dayToken = clause.isCoordinated ? sentenceDayToken : labelToken;
+    sentenceDayToken = findOpeningDay(clauseTokens) ?? dayToken;
+    const inheritedSchedule =
+      dayToken && extractSchedule([dayToken], today).schedule;
+    return parseClause(clauseTokens, inheritedSchedule, today);
+  });
+}
+
+/** Reads typed, pasted or dictated `text` as tasks. docs/sorting.md describes each step. */
+export function parseCapture(text: string, today: LocalDate): ParsedItem[] {
+  const lines = normalizeLines(text).flatMap(splitListItems).map(parseLine);
+  return applyHeadings(lines).flatMap(line => parseTaskLine(line, today));
 }

@@ -1,0 +1,138 @@
+import { isDayToken } from '../schedule/schedulePhrase';
+import { getKey, getPairKey } from '../tokens/token';
+import {
+  canStartObject,
+  isStandaloneVerb,
+  readVerbPhrase,
+  type VerbPhrase,
+} from '../tokens/verbPhrases';
+import { PERSON_NOUNS, SHOP_NOUNS } from '../wordLists/nouns';
+import {
+  CLEANING_VERBS,
+  CONTACT_VERBS,
+  INTRANSITIVE_VERBS,
+  LIGHT_VERBS,
+  MOTION_VERBS,
+  OPTIONAL_OBJECT_VERBS,
+  PURPOSE_PHRASES,
+  SHOPPING_VERBS,
+} from '../wordLists/verbs';
+import type { Segment } from './splitSegments';
+import type { SplitContext } from './splitContext';
+
+function isBareVerb({ verbPhrase, body }: Segment): boolean {
+  return verbPhrase !== null && verbPhrase.objectIndex === body.length;
+}
+
+/** "wash and fold the laundry", "print, sign and scan the form". */
+function sharesObject({ previous, segment, following }: SplitContext): boolean {
+  const verb = previous.verbPhrase?.verb ?? '';
+  if (!isBareVerb(previous) || INTRANSITIVE_VERBS.has(verb)) {
+    return false;
+  }
+  const last = [segment, ...following].find(
+    candidate => candidate.boundary !== 'comma' || !isBareVerb(candidate),
+  );
+  if (!last?.verbPhrase || last.boundary === 'sentence') {
+    return false;
+  }
+  if (!OPTIONAL_OBJECT_VERBS.has(verb)) {
+    return (
+      last.boundary !== 'comma' || previous.verbPhrase?.confidence !== 'low'
+    );
+  }
+  // "sweep and mop the floor", but not "vacuum and call mum".
+  const lastVerb = last.body[0].key;
+  return (
+    last.boundary === 'and' &&
+    last.verbPhrase.hasObject &&
+    (!CLEANING_VERBS.has(verb) || CLEANING_VERBS.has(lastVerb)) &&
+    !CONTACT_VERBS.has(lastVerb) &&
+    !SHOPPING_VERBS.has(lastVerb) &&
+    !LIGHT_VERBS.has(lastVerb)
+  );
+}
+
+/** "ask Lee to wash and dry the dishes". */
+function continuesInfinitive({
+  previous: { body },
+  segment,
+}: SplitContext): boolean {
+  const verbIndex = body.map(token => token.key).lastIndexOf('to') + 1;
+  const infinitive = verbIndex > 0 ? readVerbPhrase(body, verbIndex) : null;
+  return (
+    segment.boundary === 'and' &&
+    infinitive?.objectIndex === body.length &&
+    infinitive.confidence !== 'low'
+  );
+}
+
+/** "go to the shop and buy milk", but not "go to the shop and pick up the kids". */
+function statesPurchase({ previous, segment }: SplitContext): boolean {
+  return (
+    segment.boundary === 'and' &&
+    previous.body.some(token => SHOP_NOUNS.has(token.key)) &&
+    MOTION_VERBS.has(previous.body[0].key) &&
+    SHOPPING_VERBS.has(segment.body[0].key) &&
+    !segment.body.some(token => PERSON_NOUNS.has(token.key))
+  );
+}
+
+/** "find the receipt and send it to Jo": alone, the second part would not name its object. */
+export function refersToPreviousTask({
+  body,
+  verbPhrase,
+  tokens,
+}: Segment): boolean {
+  const hasOwnDay = tokens.some(isDayToken);
+  return (
+    !hasOwnDay &&
+    ((verbPhrase !== null && ['it', 'them'].includes(getKey(body, 1))) ||
+      PURPOSE_PHRASES.has(getPairKey(body, 0)))
+  );
+}
+
+/** Decides whether a segment that starts with `verbPhrase` is a task of its own. */
+export function isNewAction(
+  context: SplitContext,
+  verbPhrase: VerbPhrase,
+): boolean {
+  const { first, previous, segment } = context;
+  const isListItem = previous !== first && !isBareVerb(first);
+  if (
+    (!isListItem && sharesObject(context)) ||
+    continuesInfinitive(context) ||
+    statesPurchase(context)
+  ) {
+    return false;
+  }
+  if (segment.boundary === 'dash') {
+    // "kitchen - wipe the shelves" is one task under a topic.
+    return (
+      first.verbPhrase !== null &&
+      verbPhrase.hasObject &&
+      verbPhrase.confidence === 'high'
+    );
+  }
+  if (verbPhrase.confidence === 'high') {
+    return true;
+  }
+  const isShoppingList = SHOPPING_VERBS.has(first.body[0].key);
+  if (!verbPhrase.hasObject) {
+    return (
+      INTRANSITIVE_VERBS.has(verbPhrase.verb) ||
+      (isStandaloneVerb(verbPhrase.verb) &&
+        !(isShoppingList && verbPhrase.confidence === 'low'))
+    );
+  }
+  // "and file insurance claim" is an action, but "and oil level" is a compound noun.
+  const hasLongObject = canStartObject(
+    segment.body,
+    verbPhrase.objectIndex + 1,
+  );
+  return (
+    verbPhrase.confidence === 'medium' ||
+    segment.boundary === 'then' ||
+    (!isShoppingList && (segment.boundary === 'comma' || hasLongObject))
+  );
+}

@@ -1,0 +1,104 @@
+import { casual } from 'chrono-node/en';
+import type { LocalDate } from '../../dates/localDate';
+import type { DateExpression } from './schedulePhrase';
+
+// Every Date here is midnight UTC, where days have 24 hours. The dayjs helpers in dates/ would
+// take longer on Hermes than chrono-node does.
+
+export interface ResolvedDate {
+  date: LocalDate;
+  /** Days from today to `date`. */
+  dayCount: number;
+}
+
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+/** Noon exists on every local date, whatever the daylight saving rule. */
+const REFERENCE_HOUR = 12;
+/** A date without a year that is further ahead has just passed, and may mean an overdue task. */
+const MAX_DAYS_AHEAD_WITHOUT_YEAR = 335;
+const MAX_DAYS_AHEAD = 100 * 365;
+
+/** `monthOffset` counts from the month of `date`. Day 0 is the last day of the month before. */
+function getDayInMonth(date: Date, monthOffset: number, day: number): Date {
+  return new Date(
+    Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset, day),
+  );
+}
+
+function parseWithChrono(text: string, today: Date): Date | null {
+  const reference = new Date(
+    today.getUTCFullYear(),
+    today.getUTCMonth(),
+    today.getUTCDate(),
+    REFERENCE_HOUR,
+  );
+  // A partial match would read "30 february 2027" as "february 2027".
+  const date = casual
+    .parse(text, reference, { forwardDate: true })
+    .find(result => result.text === text)
+    ?.date();
+  return date
+    ? new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
+    : null;
+}
+
+/** chrono-node does not read "the 20th". */
+function findDayOfMonth(
+  day: number,
+  monthOffsets: number[],
+  today: Date,
+): Date | null {
+  for (const monthOffset of monthOffsets) {
+    const date = getDayInMonth(today, monthOffset, day);
+    if (date.getUTCDate() === day && date >= today) {
+      return date;
+    }
+  }
+  return null;
+}
+
+function evaluateExpression(
+  expression: DateExpression,
+  today: Date,
+): Date | null {
+  switch (expression.type) {
+    case 'relative': {
+      const date = parseWithChrono(expression.text, today);
+      return (
+        date &&
+        getDayInMonth(date, 0, date.getUTCDate() + expression.extraDayCount)
+      );
+    }
+    case 'calendar':
+      return parseWithChrono(expression.text, today);
+    case 'dayOfMonth':
+      return findDayOfMonth(
+        expression.day,
+        expression.isNextMonth ? [1] : [0, 1, 2],
+        today,
+      );
+    case 'monthEnd': {
+      const date = parseWithChrono(expression.text, getDayInMonth(today, 0, 1));
+      return date && getDayInMonth(date, 1, 0);
+    }
+  }
+}
+
+/** Returns null when `expression` names no date ("Feb 30") or its year is in doubt. */
+export function resolveDate(
+  expression: DateExpression,
+  today: LocalDate,
+): ResolvedDate | null {
+  const todayDate = new Date(today);
+  const date = evaluateExpression(expression, todayDate);
+  if (date === null) {
+    return null;
+  }
+  const dayCount =
+    (date.getTime() - todayDate.getTime()) / MILLISECONDS_PER_DAY;
+  const isYearInferred = expression.type === 'calendar' && !expression.hasYear;
+  return dayCount >
+    (isYearInferred ? MAX_DAYS_AHEAD_WITHOUT_YEAR : MAX_DAYS_AHEAD)
+    ? null
+    : { date: date.toISOString().split('T')[0], dayCount };
+}

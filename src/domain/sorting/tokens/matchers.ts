@@ -1,0 +1,111 @@
+import { createPhraseReader } from './phraseReader';
+import type { Token } from './token';
+
+/** Returns the index after a match that starts at `index`, or null. Matchers never backtrack. */
+export interface Matcher {
+  (tokens: Token[], index: number): number | null;
+  /** The keys that a match can start with, where they are known. Most words fail on this alone. */
+  firstKeys?: ReadonlySet<string>;
+}
+
+/** Bounds every repetition, so that matching at each index of a line takes linear time. */
+const MAX_REPEAT_COUNT = 6;
+
+/** Matches the longest of `phrases`. */
+export function matchPhrases(phrases: string[]): Matcher {
+  const readPhrase = createPhraseReader([[phrases, true]]);
+  const matcher: Matcher = (tokens, index) =>
+    readPhrase(tokens, index)?.endIndex ?? null;
+  matcher.firstKeys = new Set(phrases.map(phrase => phrase.split(' ', 1)[0]));
+  return matcher;
+}
+
+export function matchToken(predicate: (token: Token) => boolean): Matcher {
+  return (tokens, index) =>
+    index < tokens.length && predicate(tokens[index]) ? index + 1 : null;
+}
+
+export function matchSequence(...matchers: Matcher[]): Matcher {
+  const sequence = matchers.reduceRight(
+    (matchRest, matcher) => (tokens, index) => {
+      const endIndex = matcher(tokens, index);
+      return endIndex === null ? null : matchRest(tokens, endIndex);
+    },
+  );
+  sequence.firstKeys = matchers[0].firstKeys;
+  return sequence;
+}
+
+/** Returns undefined unless the first keys of all `matchers` are known. */
+function collectFirstKeys(
+  matchers: Matcher[],
+): ReadonlySet<string> | undefined {
+  return matchers.every(matcher => matcher.firstKeys)
+    ? new Set(matchers.flatMap(matcher => [...(matcher.firstKeys ?? [])]))
+    : undefined;
+}
+
+/** Matches as the first of `matchers` that succeeds. */
+export function matchFirst(...matchers: Matcher[]): Matcher {
+  const matchAlternatives = matchers.reduceRight(
+    (matchRest, matcher) => (tokens, index) =>
+      matcher(tokens, index) ?? matchRest(tokens, index),
+  );
+  const firstKeys = collectFirstKeys(matchers);
+  if (firstKeys === undefined) {
+    return matchAlternatives;
+  }
+  const matcher: Matcher = (tokens, index) =>
+    index < tokens.length && firstKeys.has(tokens[index].key)
+      ? matchAlternatives(tokens, index)
+      : null;
+  matcher.firstKeys = firstKeys;
+  return matcher;
+}
+
+export function matchOptional(matcher: Matcher): Matcher {
+  return (tokens, index) => matcher(tokens, index) ?? index;
+}
+
+/** Matches 0 to `MAX_REPEAT_COUNT` times. */
+export function matchRepeated(matcher: Matcher): Matcher {
+  return (tokens, startIndex) => {
+    let index = startIndex;
+    for (let count = 0; count < MAX_REPEAT_COUNT; count++) {
+      const endIndex = matcher(tokens, index);
+      if (endIndex === null) {
+        break;
+      }
+      index = endIndex;
+    }
+    return index;
+  };
+}
+
+/** Succeeds where `matcher` does, and consumes no token. */
+export function matchLookahead(matcher: Matcher): Matcher {
+  return (tokens, index) => (matcher(tokens, index) === null ? null : index);
+}
+
+/** Succeeds where `matcher` fails, and consumes no token. */
+export function matchNegativeLookahead(matcher: Matcher): Matcher {
+  return (tokens, index) => (matcher(tokens, index) === null ? index : null);
+}
+
+/** Matches `matcher` after at most `maxSkipCount` tokens that satisfy `canSkip`. */
+export function matchWithin(
+  maxSkipCount: number,
+  canSkip: (token: Token) => boolean,
+  matcher: Matcher,
+): Matcher {
+  return (tokens, startIndex) => {
+    const lastIndex = Math.min(startIndex + maxSkipCount, tokens.length - 1);
+    for (let index = startIndex; index <= lastIndex; index++) {
+      const endIndex = matcher(tokens, index);
+      if (endIndex !== null || !canSkip(tokens[index])) {
+        return endIndex;
+      }
+    }
+    return null;
+  };
+}
