@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createProposal } from '../src/domain/review/proposal';
 import { createTask } from '../src/domain/tasks/task';
 import { DEFAULT_TYPE_IDS } from '../src/domain/taskTypes/taskType';
 
@@ -56,3 +57,46 @@ export function buildRecurring(fields = {}) {
     ...fields,
   };
 }
+
+export function buildBookmark(task) {
+  return {
+    id: randomUUID(),
+    taskId: task.id,
+    doneSoFar: 'Wrote the outline',
+    nextStep: 'Find the numbers',
+    updatedAt: Date.parse(DEFAULT_NOW),
+  };
+}
+
+export function buildProposal(fields = {}) {
+  return createProposal(
+    {
+      title: 'Call mum',
+      clauseText: 'call mum',
+      bucket: 'today',
+      statedBucket: null,
+      deadline: null,
+      remainingMinutes: null,
+      weekdays: null,
+      typeId: DEFAULT_TYPE_IDS.Other,
+      isTypeLearned: false,
+      sortSource: 'device',
+      ...fields,
+    },
+    randomUUID(),
+  );
+}
+
+/** Capture text with one distinct task per line. */
+export function buildLines(lineCount) {
+  return Array.from(
+    { length: lineCount },
+    (_, index) => `read chapter ${index + 1}`,
+  ).join('\n');
+}
+
+/** `renderApp` options for a subscriber who has consented to cloud sorting. */
+export const CLOUD_USER = {
+  isPlus: true,
+  settings: { cloudConsent: true, cloudConsentAt: Date.parse(DEFAULT_NOW) },
+};

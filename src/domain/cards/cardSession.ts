@@ -1,6 +1,8 @@
 import type { LocalDate } from '../dates/localDate';
 import type { Task } from '../tasks/task';
 
+const DEFERRAL_SKIP_COUNT = 3;
+
 export interface CardSession {
   date: LocalDate;
   skippedTaskIds: string[];
@@ -65,4 +67,12 @@ export function getDrawCandidates(
   return candidates.length > 1
     ? candidates.filter(task => task.id !== session.lastSkippedTaskId)
     : candidates;
+}
+
+/** True right after the third skip of the task on the session's date. */
+export function shouldOfferDeferral(
+  session: CardSession,
+  taskId: string,
+): boolean {
+  return session.skipCounts[taskId] === DEFERRAL_SKIP_COUNT;
 }

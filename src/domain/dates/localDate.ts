@@ -49,3 +49,7 @@ export function getWeekday(date: LocalDate): Weekday {
 export function getWeekStart(date: LocalDate): LocalDate {
   return addDays(date, -ALL_WEEKDAYS.indexOf(getWeekday(date)));
 }
+
+export function getWeekEnd(date: LocalDate): LocalDate {
+  return addDays(getWeekStart(date), 6);
+}

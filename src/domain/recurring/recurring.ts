@@ -27,3 +27,8 @@ export function isRecurringDue(
     lastGeneratedOn <= addDays(today, MAX_DATE_REGRESSION_DAYS);
   return active && weekdays.includes(getWeekday(today)) && !isAlreadyGenerated;
 }
+
+/** null `weekdays` belongs to a task that does not recur, and is valid. */
+export function getWeekdaysError(weekdays: Weekday[] | null): string | null {
+  return weekdays?.length === 0 ? 'Pick at least one day.' : null;
+}

@@ -24,6 +24,7 @@ export interface Task extends TaskFields {
   doneOn: LocalDate | null;
   recurringId: string | null;
   sortSource: SortSource;
+  deadlineNoticeShownOn: LocalDate | null;
   deadlineNoticeDismissedOn: LocalDate | null;
 }
 
@@ -42,6 +43,7 @@ export function createTask(input: NewTaskInput, now: Timestamp): Task {
     doneOn: null,
     recurringId: null,
     sortSource: 'manual',
+    deadlineNoticeShownOn: null,
     deadlineNoticeDismissedOn: null,
     ...input,
   };
@@ -58,5 +60,21 @@ export function getRestoreChanges(
     createdAt: now,
     bucketedAt: now,
     recurringId: null,
+  };
+}
+
+/** A new bucket restarts `bucketedAt`, and a new deadline gets a new notice. */
+export function getEditChanges(
+  task: Task,
+  fields: TaskFields,
+  now: Timestamp,
+): Partial<Task> {
+  return {
+    ...fields,
+    ...(fields.bucket !== task.bucket && { bucketedAt: now }),
+    ...(fields.deadline !== task.deadline && {
+      deadlineNoticeShownOn: null,
+      deadlineNoticeDismissedOn: null,
+    }),
   };
 }

@@ -13,6 +13,13 @@ export const BUCKET_OPTIONS = BUCKETS.map(bucket => ({
   label: BUCKET_LABELS[bucket],
 }));
 
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(
+  parts: (string | false | null | undefined)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function formatDeadline(deadline: LocalDate, today: LocalDate): string {
   return `by ${formatShortDate(deadline, today)}`;
 }
@@ -26,10 +33,8 @@ export function formatTaskDetails(
   { deadline, remainingMinutes }: TaskFields,
   today: LocalDate,
 ): string {
-  return [
+  return joinDetails([
     deadline && formatDeadline(deadline, today),
-    remainingMinutes && formatMinutes(remainingMinutes),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    remainingMinutes !== null && formatMinutes(remainingMinutes),
+  ]);
 }

@@ -32,3 +32,8 @@ export function formatList(items: string[]): string {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
+
+/** Starts a new line for `line`, unless `text` is empty or already ends with a line break. */
+export function appendLine(text: string, line: string): string {
+  return text === '' || text.endsWith('\n') ? text + line : `${text}\n${line}`;
+}
