@@ -7,6 +7,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import type { Weekday } from '../domain/dates/localDate';
+import type { ReportColor } from '../domain/reports/report';
 import type { Bucket, SortSource, TaskStatus } from '../domain/tasks/task';
 
 // No column has a boolean default: SQLite 3.9 stores `DEFAULT false` as text.
@@ -50,6 +51,7 @@ export const taskTable = sqliteTable(
       onDelete: 'set null',
     }),
     sortSource: text('sort_source').$type<SortSource>().notNull(),
+    deadlineNoticeShownOn: text('deadline_notice_shown_on'),
     deadlineNoticeDismissedOn: text('deadline_notice_dismissed_on'),
   },
   table => [
@@ -111,9 +113,9 @@ export const reportTable = sqliteTable('reports', {
   id: text('id').primaryKey(),
   date: text('date').notNull().unique(),
   body: text('body').notNull(),
-  // False while `body` is a generated draft, which later completions may replace.
+
   isEdited: integer('is_edited', { mode: 'boolean' }).notNull(),
-  color: text('color', { enum: ['peach', 'mint', 'sky'] }).notNull(),
+  color: text('color').$type<ReportColor>().notNull(),
   updatedAt: integer('updated_at').notNull(),
 });
 

@@ -1,0 +1,1 @@
+ALTER TABLE `tasks` ADD `deadline_notice_shown_on` text;
