@@ -4,6 +4,7 @@ import { App } from '../App';
 import { name as appName } from '../app.json';
 import { createHttpApiClient } from '../src/services/api/httpApiClient';
 import type { Dependencies } from '../src/services/dependencies';
+import { createApiSection } from './menu/apiSection';
 import { DevMenu } from './menu/DevMenu';
 import { createPreviewSections } from './menu/previewSections';
 import { createSharedSections } from './menu/sharedSections';
@@ -13,6 +14,7 @@ import {
 } from './standIns/browserStorage';
 import { createStandIns } from './standIns/createStandIns';
 import { SqlJsDriver } from './standIns/SqlJsDriver';
+import { SwitchableApiClient } from './standIns/SwitchableApiClient';
 
 const standIns = createStandIns(browserKeyValueStorage);
 const sqlDriver = new SqlJsDriver(
@@ -20,10 +22,15 @@ const sqlDriver = new SqlJsDriver(
   browserDatabaseFile,
 );
 
+const apiClient = new SwitchableApiClient(
+  createHttpApiClient({ baseURL: '/api' }),
+  standIns.apiServer,
+);
+
 const dependencies: Dependencies = {
   ...standIns,
   sqlDriver,
-  apiClient: createHttpApiClient({ baseURL: '/api' }),
+  apiClient,
   generateId: () => crypto.randomUUID(),
   getRandomNumber: Math.random,
   logError: console.warn,
@@ -31,6 +38,7 @@ const dependencies: Dependencies = {
 
 const menuSections = [
   ...createSharedSections(standIns),
+  createApiSection(apiClient),
   ...createPreviewSections({ ...standIns, sqlDriver }),
 ];
 

@@ -7,6 +7,7 @@ import { insertRecurring } from '../src/db/repositories/recurringRepository';
 import { insertTask } from '../src/db/repositories/taskRepository';
 import { DEFAULT_ANSWERS } from '../src/domain/profile/profile';
 import { DEFAULT_SETTINGS } from '../src/domain/settings/settings';
+import { createHttpApiClient } from '../src/services/api/httpApiClient';
 import { buildCharm, DEFAULT_NOW } from './builders';
 import { createTestSqlDriver } from './createTestSqlDriver';
 
@@ -79,7 +80,7 @@ export async function createTestDependencies({
   return {
     ...standIns,
     sqlDriver,
-    apiClient: { getLatestVersion: async () => standIns.appVersion },
+    apiClient: createHttpApiClient({ adapter: standIns.apiServer.adapter }),
     generateId: randomUUID,
     // The first candidate is always drawn.
     getRandomNumber: () => 0,

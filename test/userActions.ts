@@ -63,3 +63,32 @@ export async function drawCard() {
   await pressButton('Draw a card');
   await pressButton('Turn it over');
 }
+
+/** Goes from Home to a segment of Lists. */
+export async function openListSegment(name) {
+  await pressButton('Lists');
+  await pressByRole('radio', name);
+}
+
+export async function runRowAction(title, actionName) {
+  await pressButton(`More for ${title}`);
+  await pressButton(actionName);
+}
+
+/** Confirms the open stand-in picker with a date or a time. */
+export async function confirmPicker(value) {
+  await enterText(screen.getByLabelText(/^(YYYY-MM-DD|HH:mm)$/), value);
+  await pressButton('OK');
+}
+
+export async function lapsePlus(billing) {
+  await act(() => billing.lapsePlus());
+  await advanceTime(0);
+}
+
+/** Leaves the app and returns to it at local time `now`. */
+export async function resumeAppAt(now) {
+  await setAppState('background');
+  jest.setSystemTime(Date.parse(now));
+  await setAppState('active');
+}

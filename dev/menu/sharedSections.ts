@@ -1,4 +1,5 @@
 import { formatCount } from '../../src/domain/text/text';
+import { syncLetters } from '../../src/redux/thunks/letterThunks';
 import { runRollover } from '../../src/redux/thunks/rolloverThunks';
 import { loadSampleData } from '../sampleData';
 import type { StandIns } from '../standIns/createStandIns';
@@ -17,7 +18,10 @@ export function createSharedSections({
       commands: [
         {
           label: 'Load sample data',
-          run: dispatch => dispatch(loadSampleData()),
+          run: async dispatch => {
+            await dispatch(loadSampleData());
+            await dispatch(syncLetters());
+          },
         },
         ...[1, 8].map<DevCommand>(dayCount => ({
           label: `Advance ${formatCount(dayCount, 'day')}`,

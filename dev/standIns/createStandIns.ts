@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
+import { FakeApiServer } from './FakeApiServer';
 import { FakeBackupService } from './FakeBackupService';
 import { FakeBilling } from './FakeBilling';
 import { FakeClipboardService } from './FakeClipboardService';
@@ -17,6 +18,7 @@ export function createStandIns(keyValueStorage: KeyValueStorage) {
   return {
     clock,
     keyValueStorage,
+    apiServer: new FakeApiServer(clock),
     backupService: new FakeBackupService(),
     billing: new FakeBilling(clock, keyValueStorage),
     clipboardService: new FakeClipboardService(),

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { CloudUsage } from '../domain/cloud/quota';
 import type { SortProfile } from '../domain/profile/profile';
 import type { Settings } from '../domain/settings/settings';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
@@ -7,6 +8,8 @@ import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 interface PreferenceValues {
   settings: Settings;
   profile: SortProfile;
+  cloudUsage: CloudUsage;
+  installation: { installId: string };
 }
 
 type PreferenceKey = keyof PreferenceValues;

@@ -1,7 +1,7 @@
 import type { CardSession } from '../domain/cards/cardSession';
 import type { Charm } from '../domain/charms/charm';
 import {
-  addDays,
+  getWeekEnd,
   getWeekStart,
   type LocalDate,
 } from '../domain/dates/localDate';
@@ -37,7 +37,6 @@ export async function readSnapshot(
   db: QueryBuilder,
   today: LocalDate,
 ): Promise<Snapshot> {
-  const weekStart = getWeekStart(today);
   return {
     today,
     openTasks: await listOpenTasks(db),
@@ -48,8 +47,8 @@ export async function readSnapshot(
     doneTodayCount: await countCharmsBetween(db, today, today),
     weekCharmCount: await countCharmsBetween(
       db,
-      weekStart,
-      addDays(weekStart, 6),
+      getWeekStart(today),
+      getWeekEnd(today),
     ),
   };
 }

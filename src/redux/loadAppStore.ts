@@ -20,7 +20,12 @@ export async function loadAppStore(
   ]);
   const database = await openDatabase(dependencies.sqlDriver);
 
-  const store = createAppStore({ ...dependencies, database, preferences });
+  const store = createAppStore({
+    ...dependencies,
+    database,
+    preferences,
+    pendingCloudCalls: new Set(),
+  });
   store.dispatch(settingsLoaded({ ...DEFAULT_SETTINGS, ...settings }));
   store.dispatch(profileLoaded(profile));
   store.dispatch(draftChanged(await database.read(getCaptureDraft)));

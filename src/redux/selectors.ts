@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { CardSession } from '../domain/cards/cardSession';
 import type { Charm } from '../domain/charms/charm';
 import type { LocalDate } from '../domain/dates/localDate';
@@ -7,8 +7,11 @@ import {
   type ProfileAnswers,
 } from '../domain/profile/profile';
 import type { Recurring } from '../domain/recurring/recurring';
+import { createDuplicateFinder } from '../domain/review/duplicates';
 import type { Settings } from '../domain/settings/settings';
+import { MAX_CAPTURE_LENGTH } from '../domain/sorting/sortOnDevice';
 import type { Bucket, Task } from '../domain/tasks/task';
+import { getLengthError } from '../domain/tasks/taskValidation';
 import type { TaskType } from '../domain/taskTypes/taskType';
 import type { RootState } from './store';
 
@@ -69,3 +72,15 @@ export const selectDoneTodayCount = (state: RootState): number =>
 
 export const selectWeekCharmCount = (state: RootState): number =>
   state.snapshot.weekCharmCount;
+
+// The default memoizer would retain every version of the text.
+export const selectDraftError = createSelector(
+  [selectDraftText],
+  draftText => getLengthError(draftText, MAX_CAPTURE_LENGTH),
+  { memoize: lruMemoize },
+);
+
+export const selectDuplicateFinder = createSelector(
+  [selectOpenTasks, selectRecurrings],
+  createDuplicateFinder,
+);

@@ -24,6 +24,7 @@ const rootReducer = combineReducers({
 export interface ThunkDependencies extends Dependencies {
   database: Database;
   preferences: Preferences;
+  pendingCloudCalls: Set<AbortController>;
 }
 
 export function createAppStore(extraArgument: ThunkDependencies) {

@@ -27,3 +27,11 @@ export async function updateRecurring(
     .set(changes)
     .where(eq(recurringTable.id, recurringId));
 }
+
+/** Its tasks stay, with `recurringId` set to null. */
+export async function deleteRecurringRow(
+  db: QueryBuilder,
+  recurringId: string,
+): Promise<void> {
+  await db.delete(recurringTable).where(eq(recurringTable.id, recurringId));
+}

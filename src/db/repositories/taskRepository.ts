@@ -69,3 +69,10 @@ export async function updateTask(
     })
     .where(eq(taskTable.id, taskId));
 }
+
+export async function deleteTaskRow(
+  db: QueryBuilder,
+  taskId: string,
+): Promise<void> {
+  await db.delete(taskTable).where(eq(taskTable.id, taskId));
+}

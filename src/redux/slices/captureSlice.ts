@@ -2,12 +2,17 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const captureSlice = createSlice({
   name: 'capture',
-  initialState: { draftText: '' },
+  // partialText is the utterance in progress, which is not yet part of the draft.
+  initialState: { draftText: '', partialText: '' },
   reducers: {
-    draftChanged(state, action: PayloadAction<string>) {
-      state.draftText = action.payload;
+    draftChanged: (_state, action: PayloadAction<string>) => ({
+      draftText: action.payload,
+      partialText: '',
+    }),
+    partialTextChanged(state, action: PayloadAction<string>) {
+      state.partialText = action.payload;
     },
   },
 });
 
-export const { draftChanged } = captureSlice.actions;
+export const { draftChanged, partialTextChanged } = captureSlice.actions;

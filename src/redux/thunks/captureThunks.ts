@@ -1,11 +1,20 @@
 import { saveCaptureDraft } from '../../db/repositories/captureDraftRepository';
-import { listTypeCorrections } from '../../db/repositories/typeCorrectionRepository';
+import { applyDailyLimit } from '../../domain/review/applyDailyLimit';
 import { createProposal } from '../../domain/review/proposal';
 import { sortOnDevice } from '../../domain/sorting/sortOnDevice';
-import { selectAnswers, selectDraftText, selectToday } from '../selectors';
+import { appendLine } from '../../domain/text/text';
+import {
+  selectAnswers,
+  selectDraftText,
+  selectDuplicateFinder,
+  selectOpenTasks,
+  selectToday,
+} from '../selectors';
 import { draftChanged } from '../slices/captureSlice';
-import { proposalsLoaded } from '../slices/reviewSlice';
+import type { ReviewContent } from '../slices/reviewSlice';
 import type { AppThunk } from '../store';
+import { sortInCloud } from './cloudThunks';
+import { loadTypeCorrections } from './taskEditorThunks';
 
 /** The store updates first, so the text stays on screen when the write fails. */
 export function updateDraft(text: string): AppThunk {
@@ -15,17 +24,31 @@ export function updateDraft(text: string): AppThunk {
   };
 }
 
-export function sortDraft(): AppThunk {
-  return async (dispatch, getState, { database, generateId }) => {
-    const corrections = await database.read(listTypeCorrections);
+export function appendToDraft(utterance: string): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(updateDraft(appendLine(selectDraftText(getState()), utterance)));
+}
+
+/** Sorts on the device, then in the cloud if that is allowed, then applies the daily limit. */
+export function sortDraft(): AppThunk<Promise<ReviewContent>> {
+  return async (dispatch, getState, { generateId }) => {
+    const corrections = await dispatch(loadTypeCorrections());
     const state = getState();
-    const items = sortOnDevice(selectDraftText(state), {
+    const { lifeArea, dailyTaskLimit } = selectAnswers(state);
+    const deviceItems = sortOnDevice(selectDraftText(state), {
       today: selectToday(state),
-      lifeArea: selectAnswers(state).lifeArea,
+      lifeArea,
       corrections,
     });
-    dispatch(
-      proposalsLoaded(items.map(item => createProposal(item, generateId()))),
+    const { items, fallbackReason } = await dispatch(sortInCloud(deviceItems));
+    const proposals = applyDailyLimit(
+      items.map(item => createProposal(item, generateId())),
+      {
+        limit: dailyTaskLimit,
+        openTasks: selectOpenTasks(state),
+        findDuplicate: selectDuplicateFinder(state),
+      },
     );
+    return { proposals, fallbackReason };
   };
 }

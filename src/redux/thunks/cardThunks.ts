@@ -17,7 +17,7 @@ import {
   selectTodayTasks,
 } from '../selectors';
 import type { AppThunk } from '../store';
-import { runTransaction } from './runTransaction';
+import { runTransaction, type TransactionContext } from './runTransaction';
 
 /** Returns undefined when Today has no task. */
 export function drawTask(): AppThunk<Task | undefined> {
@@ -31,25 +31,35 @@ export function drawTask(): AppThunk<Task | undefined> {
   };
 }
 
-export function skipTask(taskId: string): AppThunk {
+export function skipTask(taskId: string): AppThunk<Promise<CardSession>> {
   return runTransaction(async ({ db, today }) => {
-    const session = await getCardSession(db, today);
     const todayTasks = (await listOpenTasks(db)).filter(
       task => task.bucket === 'today',
     );
-    await saveCardSession(db, recordSkip(session, taskId, todayTasks));
+    const session = recordSkip(
+      await getCardSession(db, today),
+      taskId,
+      todayTasks,
+    );
+    await saveCardSession(db, session);
+    return session;
   });
 }
 
-export function updateCardSession(
-  changes: Partial<Omit<CardSession, 'date'>>,
-): AppThunk {
-  return runTransaction(async ({ db, today }) => {
-    await saveCardSession(db, {
-      ...(await getCardSession(db, today)),
-      ...changes,
-    });
+type CardSessionChanges = Partial<Omit<CardSession, 'date'>>;
+
+export async function applyCardSessionChanges(
+  { db, today }: TransactionContext,
+  changes: CardSessionChanges,
+): Promise<void> {
+  await saveCardSession(db, {
+    ...(await getCardSession(db, today)),
+    ...changes,
   });
+}
+
+export function updateCardSession(changes: CardSessionChanges): AppThunk {
+  return runTransaction(context => applyCardSessionChanges(context, changes));
 }
 
 export function endCardSession(): AppThunk {

@@ -6,6 +6,7 @@ import {
   type Timestamp,
 } from '../../domain/dates/localDate';
 import type { Dependencies } from '../../services/dependencies';
+import { assertPlusActive } from '../entitlement';
 import { selectSettings } from '../selectors';
 import { snapshotLoaded } from '../slices/snapshotSlice';
 import type { AppThunk } from '../store';
@@ -48,5 +49,15 @@ export function runTransaction<Result>(
     });
     dispatch(snapshotLoaded(snapshot));
     return result;
+  };
+}
+
+/** `runTransaction` for a Plus feature. Rejects with `PlusRequiredError` on the free tier. */
+export function runPlusTransaction<Result>(
+  applyChange: (context: TransactionContext) => Promise<Result>,
+): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    assertPlusActive(getState());
+    return dispatch(runTransaction(applyChange));
   };
 }

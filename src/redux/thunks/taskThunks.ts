@@ -14,7 +14,7 @@ import { RECENT_CHARM_COUNT } from '../../db/snapshot';
 import { pickCharmDesign, type Charm } from '../../domain/charms/charm';
 import type { Bucket, Task } from '../../domain/tasks/task';
 import type { AppThunk } from '../store';
-import { runTransaction } from './runTransaction';
+import { runTransaction, type TransactionContext } from './runTransaction';
 
 export function completeTask(taskId: string): AppThunk<Promise<Charm>> {
   return runTransaction(
@@ -71,18 +71,24 @@ export function reopenTask(taskId: string): AppThunk {
 }
 
 /** Returns the tasks as they were before the move, for `revertTaskMoves`. */
+export async function applyTaskMoves(
+  { db, now }: TransactionContext,
+  taskIds: string[],
+  bucket: Bucket,
+): Promise<Task[]> {
+  const previousTasks: Task[] = [];
+  for (const taskId of taskIds) {
+    previousTasks.push(await getTaskWithStatus(db, taskId, 'open'));
+    await updateTask(db, taskId, { bucket, bucketedAt: now });
+  }
+  return previousTasks;
+}
+
 export function moveTasks(
   taskIds: string[],
   bucket: Bucket,
 ): AppThunk<Promise<Task[]>> {
-  return runTransaction(async ({ db, now }) => {
-    const previousTasks: Task[] = [];
-    for (const taskId of taskIds) {
-      previousTasks.push(await getTaskWithStatus(db, taskId, 'open'));
-      await updateTask(db, taskId, { bucket, bucketedAt: now });
-    }
-    return previousTasks;
-  });
+  return runTransaction(context => applyTaskMoves(context, taskIds, bucket));
 }
 
 export function revertTaskMoves(previousTasks: Task[]): AppThunk {
