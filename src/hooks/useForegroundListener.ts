@@ -12,3 +12,9 @@ export function useForegroundListener(listener: () => void): void {
     return () => subscription.remove();
   }, [listener]);
 }
+
+/** `useForegroundListener` that also calls `effect` on mount and whenever it changes. */
+export function useForegroundEffect(effect: () => void): void {
+  useEffect(effect, [effect]);
+  useForegroundListener(effect);
+}

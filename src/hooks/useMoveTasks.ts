@@ -1,8 +1,8 @@
+import { createMoveToast } from '../components/Toast/undoToasts';
 import { useToast } from '../context/ToastContext';
 import type { Bucket } from '../domain/tasks/task';
-import { BUCKET_LABELS } from '../domain/tasks/taskLabels';
 import { useAppDispatch } from '../redux/hooks';
-import { moveTasks, revertTaskMoves } from '../redux/thunks/taskThunks';
+import { moveTasks } from '../redux/thunks/taskThunks';
 import { useAsyncHandler } from './useAsyncHandler';
 
 /** Returns a handler that moves tasks to a bucket and offers Undo. */
@@ -15,9 +15,6 @@ export function useMoveTasks(): (
 
   return useAsyncHandler(async (taskIds: string[], bucket: Bucket) => {
     const previousTasks = await dispatch(moveTasks(taskIds, bucket));
-    showToast({
-      message: `Moved to ${BUCKET_LABELS[bucket]}.`,
-      onUndo: () => dispatch(revertTaskMoves(previousTasks)),
-    });
+    showToast(createMoveToast(previousTasks, bucket, dispatch));
   });
 }

@@ -19,11 +19,12 @@ export function usePagedQuery<Row>(
   const result = useQuery(
     useCallback(() => createThunk(limit), [createThunk, limit]),
   );
-  const hasNextPage = result.data?.length === limit;
+  const rowCount = result.data?.length ?? 0;
+  const hasNextPage = rowCount >= limit;
 
   function loadNextPage(): void {
     if (hasNextPage) {
-      setLimit(limit + pageSize);
+      setLimit(rowCount + pageSize);
     }
   }
 

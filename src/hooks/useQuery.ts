@@ -1,7 +1,7 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDependencies } from '../context/DependenciesContext';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { selectRevision } from '../redux/selectors';
+import { selectIsPlusActive, selectRevision } from '../redux/selectors';
 import type { AppThunk } from '../redux/store';
 
 export interface QueryResult<Data> {
@@ -12,7 +12,7 @@ export interface QueryResult<Data> {
 }
 
 /**
- * Runs a read-only thunk, and again after every transaction.
+ * Runs a read-only thunk, and again after every transaction and tier change.
  * `createThunk` must be stable: a module-level function or a `useCallback`.
  */
 export function useQuery<Data>(
@@ -21,7 +21,8 @@ export function useQuery<Data>(
   const dispatch = useAppDispatch();
   const { logError } = useDependencies();
   const revision = useAppSelector(selectRevision);
-  const [attemptIndex, retry] = useReducer((index: number) => index + 1, 0);
+  const isPlusActive = useAppSelector(selectIsPlusActive);
+  const [attemptIndex, setAttemptIndex] = useState(0);
   const [result, setResult] = useState<Omit<QueryResult<Data>, 'retry'>>({
     data: undefined,
     hasError: false,
@@ -41,7 +42,12 @@ export function useQuery<Data>(
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, createThunk, logError, revision, attemptIndex]);
+  }, [dispatch, createThunk, logError, revision, isPlusActive, attemptIndex]);
+
+  function retry(): void {
+    setResult({ data: undefined, hasError: false });
+    setAttemptIndex(attemptIndex + 1);
+  }
 
   return { ...result, retry };
 }

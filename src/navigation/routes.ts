@@ -13,7 +13,7 @@ export type RootStackParamList = {
   CardDraw: undefined;
   Lists: undefined;
   /** Edits the task with `taskId`, or adds one to `bucket`. */
-  TaskEditor: { taskId: string } | { bucket: Bucket };
+  TaskEditor: { taskId?: string; bucket?: Bucket };
   Recurrings: undefined;
   /** Adds a `Recurring` when `recurringId` is omitted. */
   RecurringEditor: { recurringId?: string };
@@ -21,8 +21,8 @@ export type RootStackParamList = {
   History: undefined;
   Report: undefined;
   Letters: undefined;
-  Letter: { weekStart: LocalDate };
-  Companion: { taskId: string };
+  Letter: { weekStart: LocalDate; isFreeLetter: boolean };
+  Companion: undefined;
   Paywall: undefined;
   Settings: undefined;
   ProfileEditor: undefined;

@@ -20,6 +20,7 @@ export function useIdleScale(isEnabled: boolean): Animated.Value {
             toValue,
             duration: HALF_CYCLE_MS,
             useNativeDriver: true,
+            isInteraction: false,
           }),
         ),
       ),

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../AppText/AppText';
 import type { CharacterPose } from '../CharacterIllustration/characterArtwork';
 import { CharacterIllustration } from '../CharacterIllustration/CharacterIllustration';
 import { emptyStateStyles } from './EmptyState.styles';
-
-const SMALL_SCREEN_MAX_HEIGHT = 700;
 
 interface EmptyStateProps {
   pose: CharacterPose;
@@ -24,9 +22,7 @@ export function EmptyState({
   hasCircle = true,
   children,
 }: EmptyStateProps) {
-  const { isLargeText } = useTheme();
-  const isCompact =
-    useWindowDimensions().height <= SMALL_SCREEN_MAX_HEIGHT || isLargeText;
+  const isCompact = useIsCompactLayout();
 
   return (
     <View style={emptyStateStyles.container}>

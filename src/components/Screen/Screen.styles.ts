@@ -7,6 +7,7 @@ export const createScreenStyles = ({ colors }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     body: { flex: 1 },
     tintedHeader: {
+      marginBottom: 8,
       backgroundColor: colors.primaryContainer,
       borderBottomLeftRadius: RADII.sheet,
       borderBottomRightRadius: RADII.sheet,

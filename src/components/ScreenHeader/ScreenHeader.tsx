@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { screenHeaderStyles } from './ScreenHeader.styles';
@@ -13,7 +13,7 @@ const NAVIGATION_BUTTONS = {
   close: { icon: XIcon, label: 'Close' },
 };
 
-interface ScreenHeaderProps {
+export interface ScreenHeaderProps {
   title?: string;
   /** A short line above the title. */
   label?: string;
@@ -29,14 +29,7 @@ export function ScreenHeader({
   navigationButton = 'back',
   trailing,
 }: ScreenHeaderProps) {
-  const navigation = useNavigation();
-
-  function closeScreen(): void {
-    // A second tap during the closing transition would close the next screen too.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const closeScreen = useCloseScreen();
 
   return (
     <View style={screenHeaderStyles.header}>

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { ALL_WEEKDAYS, type Weekday } from '../../domain/dates/localDate';
 import { WEEKDAY_NAMES } from '../../domain/dates/weekdayNames';
+import { getWeekdaysError } from '../../domain/recurring/recurring';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from '../AppText/AppText';
+import { FieldError } from '../FieldError/FieldError';
 import { Touchable } from '../Touchable/Touchable';
 import { createWeekdayPickerStyles } from './WeekdayPicker.styles';
 
@@ -46,6 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps) {
           </Touchable>
         );
       })}
+      <FieldError message={getWeekdaysError(weekdays)} />
     </View>
   );
 }
