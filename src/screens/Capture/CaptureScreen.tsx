@@ -1,42 +1,81 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button/Button';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText/AppText';
+import { CharacterIllustration } from '../../components/CharacterIllustration/CharacterIllustration';
 import { CharacterMessage } from '../../components/CharacterMessage/CharacterMessage';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenScrollView } from '../../components/Screen/ScreenScrollView';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
-import { MAX_CAPTURE_LENGTH } from '../../domain/sorting/sortOnDevice';
-import { getLengthError } from '../../domain/tasks/taskValidation';
-import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectDraftText } from '../../redux/selectors';
-import { sortDraft } from '../../redux/thunks/captureThunks';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useStyles } from '../../hooks/useStyles';
+import { createCaptureStyles } from './CaptureScreen.styles';
+import { CaptureActions } from './components/CaptureActions';
+import { ConsentDialog } from './components/ConsentDialog';
+import { DictationHint } from './components/DictationHint';
 import { DraftField } from './components/DraftField';
+import { LiveTranscript } from './components/LiveTranscript';
+import { useDictation } from './useDictation';
+import { useSortFlow } from './useSortFlow';
 
 export function CaptureScreen() {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const canSort = useAppSelector(
-    state =>
-      selectDraftText(state).trim() !== '' &&
-      !getLengthError(selectDraftText(state), MAX_CAPTURE_LENGTH),
-  );
-  const handleSort = useAsyncHandler(async () => {
-    await dispatch(sortDraft());
-    navigation.navigate('Review');
-  });
+  const styles = useStyles(createCaptureStyles);
+  const isCompactLayout = useIsCompactLayout();
+  const dictation = useDictation();
+  const {
+    isSorting,
+    isConsentPending,
+    requestSort,
+    answerConsent,
+    dismissConsent,
+  } = useSortFlow(dictation.stopListening);
+  const isListening = dictation.status === 'listening';
 
   return (
     <Screen
       header={<ScreenHeader title="Tell the cat" />}
-      footer={<Button label="Sort" disabled={!canSort} onPress={handleSort} />}
-    >
-      <ScreenScrollView>
-        <CharacterMessage
-          pose="catIdle"
-          message={'Any order is fine.\nI’ll tidy it up for you.'}
+      footer={
+        <CaptureActions
+          dictation={dictation}
+          isSorting={isSorting}
+          onSort={requestSort}
         />
-        <DraftField />
+      }
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        {isListening && (
+          <View style={styles.listeningHeader}>
+            {!isCompactLayout && (
+              <CharacterIllustration
+                pose="catListen"
+                size={184}
+                circleColor="primaryContainer"
+                isAnimated
+              />
+            )}
+            <AppText variant="heading" align="center">
+              I’m listening. Take your time.
+            </AppText>
+          </View>
+        )}
+        {!isListening && !isCompactLayout && (
+          <CharacterMessage
+            pose={isSorting ? 'catWrite' : 'catIdle'}
+            message={
+              isSorting
+                ? 'One moment.\nI’m tidying it up.'
+                : 'Any order is fine.\nI’ll tidy it up for you.'
+            }
+          />
+        )}
+        {isListening ? (
+          <LiveTranscript audioLevel={dictation.audioLevel} />
+        ) : (
+          <DraftField readOnly={isSorting} />
+        )}
+        <DictationHint status={dictation.status} />
       </ScreenScrollView>
+      {isConsentPending && (
+        <ConsentDialog onAnswer={answerConsent} onClose={dismissConsent} />
+      )}
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
+import PencilIcon from 'lucide-react-native/icons/pencil';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { CharacterIllustration } from '../../components/CharacterIllustration/CharacterIllustration';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
-import { screenContentStyles } from '../../components/Screen/Screen.styles';
+import { SCREEN_LIST_PROPS } from '../../components/Screen/screenListProps';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useTheme } from '../../context/ThemeContext';
 import { getTitleError } from '../../domain/tasks/taskValidation';
 import { formatCount } from '../../domain/text/text';
 import { useSubmitHandler } from '../../hooks/useAsyncHandler';
-import { useStyles } from '../../hooks/useStyles';
 import type { ScreenPropsOf } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
@@ -18,15 +19,17 @@ import {
 } from '../../redux/slices/reviewSlice';
 import { saveProposals } from '../../redux/thunks/reviewThunks';
 import { ProposedTaskCard } from './components/ProposedTaskCard';
-import { createReviewStyles } from './ReviewScreen.styles';
+import { ReviewNotices } from './components/ReviewNotices';
 
 export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
-  const styles = useStyles(createReviewStyles);
   const dispatch = useAppDispatch();
   const { isLargeText } = useTheme();
   const proposalIds = useAppSelector(selectProposalIds);
   const hasInvalidTitle = useAppSelector(state =>
     selectProposals(state).some(({ title }) => getTitleError(title)),
+  );
+  const isCloudSorted = useAppSelector(state =>
+    selectProposals(state).some(({ sortSource }) => sortSource === 'cloud'),
   );
   const handleSave = useSubmitHandler(async () => {
     await dispatch(saveProposals());
@@ -37,7 +40,7 @@ export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
     <Screen
       header={
         <ScreenHeader
-          label="Sorted on this phone"
+          label={isCloudSorted ? 'Sorted in the cloud' : 'Sorted on this phone'}
           title={`I heard ${formatCount(proposalIds.length, 'thing')}`}
           trailing={
             !isLargeText && <CharacterIllustration pose="catWrite" size={56} />
@@ -45,19 +48,30 @@ export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
         />
       }
       footer={
-        <Button
-          label="Save"
-          disabled={hasInvalidTitle || proposalIds.length === 0}
-          onPress={handleSave}
-        />
+        <>
+          {hasInvalidTitle && (
+            <Notice
+              icon={PencilIcon}
+              message="One of the titles needs a change first."
+              isCentered
+            />
+          )}
+          <Button
+            label="Save"
+            disabled={hasInvalidTitle || proposalIds.length === 0}
+            onPress={handleSave}
+          />
+        </>
       }
     >
       <FlatList
+        {...SCREEN_LIST_PROPS}
         data={proposalIds}
         keyExtractor={proposalId => proposalId}
         renderItem={({ item, index }) => (
           <ProposedTaskCard proposalId={item} isFirst={index === 0} />
         )}
+        ListHeaderComponent={ReviewNotices}
         ListEmptyComponent={
           <EmptyState
             pose="catIdle"
@@ -65,10 +79,8 @@ export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
             message="Your words are still there. Go back to change them or add more."
           />
         }
-        keyboardShouldPersistTaps="handled"
         // Android detaches clipped rows by default, which takes the focus from their text fields.
         removeClippedSubviews={false}
-        contentContainerStyle={[screenContentStyles.container, styles.list]}
       />
     </Screen>
   );

@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 import { AppTextInput } from '../../../components/AppTextInput/AppTextInput';
 import { FieldError } from '../../../components/FieldError/FieldError';
-import { MAX_CAPTURE_LENGTH } from '../../../domain/sorting/sortOnDevice';
-import { getLengthError } from '../../../domain/tasks/taskValidation';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
-import { selectDraftText } from '../../../redux/selectors';
+import { selectDraftError, selectDraftText } from '../../../redux/selectors';
 import { updateDraft } from '../../../redux/thunks/captureThunks';
 import { createCaptureStyles } from '../CaptureScreen.styles';
 
-export function DraftField() {
+/** Only this component subscribes to the draft text, so a keystroke renders nothing else. */
+export function DraftField({ readOnly }: { readOnly: boolean }) {
   const styles = useStyles(createCaptureStyles);
   const dispatch = useAppDispatch();
   const handleError = useErrorHandler();
   const draftText = useAppSelector(selectDraftText);
+  const draftError = useAppSelector(selectDraftError);
 
   return (
     <>
@@ -23,13 +23,19 @@ export function DraftField() {
           label="What’s on your mind?"
           placeholder="What’s on your mind?"
           multiline
-          autoFocus
+          autoFocus={draftText === ''}
+          readOnly={readOnly}
           value={draftText}
-          style={styles.input}
+          style={[styles.fieldContent, styles.fieldText]}
           onChangeText={text => dispatch(updateDraft(text)).catch(handleError)}
         />
       </View>
-      <FieldError message={getLengthError(draftText, MAX_CAPTURE_LENGTH)} />
+      <FieldError
+        message={
+          draftError &&
+          `${draftError} Your words are kept. Sort them a part at a time.`
+        }
+      />
     </>
   );
 }

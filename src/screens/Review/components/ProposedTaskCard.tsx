@@ -9,16 +9,20 @@ import { FieldError } from '../../../components/FieldError/FieldError';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl/SegmentedControl';
 import { SurfaceCard } from '../../../components/SurfaceCard/SurfaceCard';
+import { getUpdatedFields } from '../../../domain/review/duplicates';
 import type { Proposal } from '../../../domain/review/proposal';
 import { BUCKET_OPTIONS } from '../../../domain/tasks/taskLabels';
 import { getTitleError } from '../../../domain/tasks/taskValidation';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectDuplicateFinder } from '../../../redux/selectors';
 import {
   proposalChanged,
   selectProposalById,
 } from '../../../redux/slices/reviewSlice';
 import { createReviewStyles } from '../ReviewScreen.styles';
+import { DuplicateNotice } from './DuplicateNotice';
+import { InferredValueChips } from './InferredValueChips';
 import { ProposalActions } from './ProposalActions';
 import { ProposalTypeChip } from './ProposalTypeChip';
 
@@ -36,6 +40,12 @@ export function ProposedTaskCard({
   const proposal = useAppSelector(state =>
     selectProposalById(state, proposalId),
   );
+  const match = useAppSelector(selectDuplicateFinder)(proposal);
+  // A duplicate shows the values that its existing task will have after Save.
+  const { bucket, typeId } =
+    match?.task && !proposal.isDuplicateAllowed
+      ? getUpdatedFields(match.task, proposal)
+      : proposal;
   const [isExpanded, setIsExpanded] = useState(false);
 
   function changeProposal(changes: Partial<Proposal>): void {
@@ -57,12 +67,16 @@ export function ProposedTaskCard({
             style={styles.titleInput}
             onChangeText={title => changeProposal({ title })}
           />
-          <AppIcon icon={PencilIcon} size={15} color="textSecondary" />
+          <View pointerEvents="none" style={styles.titleIcon}>
+            <AppIcon icon={PencilIcon} size={15} color="textSecondary" />
+          </View>
         </View>
         <View style={styles.cardControls}>
           <ProposalTypeChip
-            typeId={proposal.typeId}
-            onChange={typeId => changeProposal({ typeId, isTypeEdited: true })}
+            typeId={typeId}
+            onChange={value =>
+              changeProposal({ typeId: value, isTypeEdited: true })
+            }
           />
           <IconButton
             icon={isExpanded ? ChevronUpIcon : EllipsisIcon}
@@ -75,12 +89,25 @@ export function ProposedTaskCard({
         </View>
       </View>
       <FieldError message={getTitleError(proposal.title)} />
-      <SegmentedControl
-        label={`When: ${proposal.title}`}
-        options={BUCKET_OPTIONS}
-        value={proposal.bucket}
-        onChange={bucket => changeProposal({ bucket, statedBucket: bucket })}
-      />
+      {!proposal.weekdays && (
+        <SegmentedControl
+          label={`When: ${proposal.title}`}
+          options={BUCKET_OPTIONS}
+          value={bucket}
+          onChange={value =>
+            changeProposal({ bucket: value, statedBucket: value })
+          }
+        />
+      )}
+      <InferredValueChips proposal={proposal} onChange={changeProposal} />
+      {match && (
+        <DuplicateNotice
+          isDuplicateAllowed={proposal.isDuplicateAllowed}
+          onChange={isDuplicateAllowed =>
+            changeProposal({ isDuplicateAllowed })
+          }
+        />
+      )}
       {isExpanded && (
         <ProposalActions proposalId={proposalId} canMerge={!isFirst} />
       )}
