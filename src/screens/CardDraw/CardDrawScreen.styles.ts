@@ -13,6 +13,21 @@ export const createCardDrawStyles = ({ colors, shadows, isLargeText }: Theme) =>
     },
     caption: { flexGrow: 1, justifyContent: 'center', gap: 8 },
     actions: { gap: 8 },
+    turningBack: { position: 'absolute', alignSelf: 'center' },
+    stepPanel: {
+      gap: 12,
+      padding: 14,
+      borderRadius: RADII.row,
+      backgroundColor: colors.primaryContainer,
+    },
+    tools: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: 6,
+      marginTop: 'auto',
+    },
+    tool: { flexGrow: 1 },
+    bookmarkInput: { minHeight: 88 },
     card: {
       width: isLargeText ? '100%' : 280,
       maxWidth: '100%',

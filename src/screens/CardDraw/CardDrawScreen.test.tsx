@@ -12,7 +12,7 @@ test('a swipe turns the card', async () => {
   await renderApp({ tasks: buildTasks('Pay rent') });
   await pressButton('Draw a card');
 
-  act(() =>
+  await act(async () =>
     fireGestureHandler(getByGestureTestId('card-swipe'), [
       { translationX: 80 },
     ]),

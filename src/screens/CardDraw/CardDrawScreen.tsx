@@ -5,7 +5,7 @@ import { FaceUpView } from './components/FaceUpView';
 import { useCardDraw } from './useCardDraw';
 
 export function CardDrawScreen() {
-  const { view, turnCard, completeDrawnTask, skipDrawnTask, endSession } =
+  const { view, turnCard, completeDrawnTask, drawAnotherTask, endSession } =
     useCardDraw();
 
   switch (view.kind) {
@@ -14,10 +14,11 @@ export function CardDrawScreen() {
     case 'faceUp':
       return (
         <FaceUpView
+          key={view.task.id}
           task={view.task}
           entrance={view.entrance}
           onDone={completeDrawnTask}
-          onSkip={skipDrawnTask}
+          onDrawAnother={drawAnotherTask}
           onEndSession={endSession}
         />
       );

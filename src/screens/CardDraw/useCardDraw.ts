@@ -6,11 +6,7 @@ import type { Task } from '../../domain/tasks/task';
 import { useAsyncHandler, useSubmitHandler } from '../../hooks/useAsyncHandler';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTodayTasks } from '../../redux/selectors';
-import {
-  drawTask,
-  endCardSession,
-  skipTask,
-} from '../../redux/thunks/cardThunks';
+import { drawTask, endCardSession } from '../../redux/thunks/cardThunks';
 import { completeTask } from '../../redux/thunks/taskThunks';
 
 export type CardEntrance = 'turn' | 'slide';
@@ -25,7 +21,7 @@ interface CardDraw {
   view: CardDrawView;
   turnCard: () => void;
   completeDrawnTask: (task: Task) => void;
-  skipDrawnTask: (task: Task) => void;
+  drawAnotherTask: () => void;
   endSession: () => void;
 }
 
@@ -59,8 +55,7 @@ export function useCardDraw(): CardDraw {
     }
   });
 
-  const skipDrawnTask = useAsyncHandler(async (task: Task) => {
-    await dispatch(skipTask(task.id));
+  function drawAnotherTask(): void {
     if (todayTasks.length === 1) {
       showToast({
         message: 'This is the only one for today. Resting is fine too.',
@@ -69,7 +64,7 @@ export function useCardDraw(): CardDraw {
     }
     setDrawnTask(dispatch(drawTask()));
     setEntrance('slide');
-  });
+  }
 
   const endSession = useSubmitHandler(async () => {
     await dispatch(endCardSession());
@@ -92,7 +87,7 @@ export function useCardDraw(): CardDraw {
     view: getView(),
     turnCard: () => setEntrance('turn'),
     completeDrawnTask,
-    skipDrawnTask,
+    drawAnotherTask,
     endSession,
   };
 }

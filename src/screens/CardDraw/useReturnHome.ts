@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { createCompletionToast } from '../../components/Toast/createCompletionToast';
+import { createCompletionToast } from '../../components/Toast/undoToasts';
 import { useToast } from '../../context/ToastContext';
 import type { Charm } from '../../domain/charms/charm';
 import { useAppDispatch } from '../../redux/hooks';
