@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { expectTodayCount } from './assertions';
 import { buildTask } from './builders';
 import { createTestDependencies } from './createTestDependencies';
-import { launchApp } from './renderApp';
+import { launchApp, renderApp } from './renderApp';
 import { pressButton } from './userActions';
 
 const FAULTS = {
@@ -41,4 +42,35 @@ test('a failed migration shows Retry and keeps the database', async () => {
   expect(
     await dependencies.sqlDriver.execute('SELECT title FROM tasks'),
   ).toEqual([['Buy milk']]);
+});
+
+test('a settings read error does not change the backup state', async () => {
+  const dependencies = await createTestDependencies({
+    settings: { backupOn: false },
+  });
+  FAULTS['the settings cannot be read'](dependencies);
+
+  await launchApp(dependencies);
+
+  expect(dependencies.backupService.isEnabled).toBeNull();
+});
+
+test('Retry returns to Home after a render error', async () => {
+  const consoleError = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => {});
+  function FailingPicker() {
+    throw new Error('render failed');
+  }
+  await renderApp({
+    tasks: [buildTask()],
+    overrides: { DateTimePicker: FailingPicker },
+  });
+  await pressButton('Report');
+  await pressButton(/pick a day$/);
+
+  await pressButton('Retry');
+
+  expectTodayCount(1);
+  consoleError.mockRestore();
 });

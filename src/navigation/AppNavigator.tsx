@@ -9,9 +9,23 @@ import { useAppSelector } from '../redux/hooks';
 import { selectIsOnboarded } from '../redux/selectors';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { CardDrawScreen } from '../screens/CardDraw/CardDrawScreen';
+import { CompanionScreen } from '../screens/Companion/CompanionScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LetterScreen } from '../screens/Letter/LetterScreen';
+import { LettersScreen } from '../screens/Letters/LettersScreen';
+import { ListsScreen } from '../screens/Lists/ListsScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditor/ProfileEditorScreen';
+import { RecurringEditorScreen } from '../screens/RecurringEditor/RecurringEditorScreen';
+import { RecurringsScreen } from '../screens/Recurrings/RecurringsScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ShelfScreen } from '../screens/Shelf/ShelfScreen';
+import { TaskEditorScreen } from '../screens/TaskEditor/TaskEditorScreen';
+import { TaskTypesScreen } from '../screens/TaskTypes/TaskTypesScreen';
 import { Stack } from './routes';
 import { StartupEffects } from './StartupEffects';
 
@@ -41,6 +55,26 @@ export function AppNavigator() {
             <Stack.Screen name="Capture" component={CaptureScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
             <Stack.Screen name="CardDraw" component={CardDrawScreen} />
+            <Stack.Screen name="Companion" component={CompanionScreen} />
+            <Stack.Screen name="Lists" component={ListsScreen} />
+            <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+            <Stack.Screen name="Recurrings" component={RecurringsScreen} />
+            <Stack.Screen
+              name="RecurringEditor"
+              component={RecurringEditorScreen}
+            />
+            <Stack.Screen name="Shelf" component={ShelfScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="Letters" component={LettersScreen} />
+            <Stack.Screen name="Letter" component={LetterScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="ProfileEditor"
+              component={ProfileEditorScreen}
+            />
+            <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppIcon } from '../../../components/AppIcon/AppIcon';
 import { AppText } from '../../../components/AppText/AppText';
 import { CharacterIllustration } from '../../../components/CharacterIllustration/CharacterIllustration';
-import { CharmImage } from '../../../components/CharmImage/CharmImage';
+import { CharmRow } from '../../../components/ShelfRow/CharmRow';
 import { ShelfRow } from '../../../components/ShelfRow/ShelfRow';
 import { SurfaceCard } from '../../../components/SurfaceCard/SurfaceCard';
 import { Touchable } from '../../../components/Touchable/Touchable';
@@ -42,11 +42,7 @@ export function ShelfPreview() {
           </View>
         </View>
         {charms.length > 0 ? (
-          <ShelfRow>
-            {charms.map(charm => (
-              <CharmImage key={charm.id} charm={charm} />
-            ))}
-          </ShelfRow>
+          <CharmRow charms={charms} />
         ) : (
           <ShelfRow>
             <View />
