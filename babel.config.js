@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
 const dotenv = require('dotenv');
 
 const RELEASE_ENTRY_POINT = path.join(__dirname, 'index.js');
@@ -37,7 +38,13 @@ function validateReleaseUrls() {
 }
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without a version, Babel copies its newer helpers into every module that uses them.
+      { enableBabelRuntime: babelRuntimeVersion },
+    ],
+  ],
   plugins: [
     'module:react-native-dotenv',
     ['inline-import', { extensions: ['.sql'] }],
