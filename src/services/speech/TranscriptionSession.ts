@@ -2,7 +2,7 @@ import Voice, {
   type SpeechErrorEvent,
   type SpeechResultsEvent,
 } from '@react-native-voice/voice';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { clamp } from '../../domain/numbers/clamp';
 import { classifySpeechError, type UtteranceOutcome } from './speechErrors';
 import type {
@@ -36,12 +36,6 @@ export class TranscriptionSession {
   async transcribeSpeech(locales: string[]): Promise<void> {
     this.assignEventHandlers();
     this.restartSilenceTimer();
-    // Neither OS lets the app record in the background, and iOS emits no event for it.
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'background') {
-        this.requestStop();
-      }
-    });
 
     let endReason: TranscriptionEndReason = 'unavailable';
     for (const locale of locales) {
@@ -51,7 +45,6 @@ export class TranscriptionSession {
       }
     }
 
-    appStateSubscription.remove();
     clearTimeout(this.silenceTimer);
     clearTimeout(this.finalResultTimer);
     await Voice.destroy().catch(this.logError);
