@@ -6,9 +6,9 @@ import {
   extractSchedule,
   type Schedule,
 } from './schedule/extractSchedule';
-import { joinTokens, type Token } from './tokens/token';
-import { formatTitle } from './titles/formatTitle';
+import { capitalizeTitle, formatTitle } from './titles/formatTitle';
 import { splitLongTitle } from './titles/splitLongTitle';
+import { hasOnlyWords, joinTokens, type Token } from './tokens/token';
 
 function createItem(
   title: string,
@@ -26,43 +26,62 @@ function createItem(
   };
 }
 
+/** The title is empty when the clause is only filler, and can be of any length. */
+function readItem(tokens: Token[], today: LocalDate): ParsedItem {
+  if (hasOnlyWords(tokens)) {
+    const text = joinTokens(tokens);
+    return createItem(capitalizeTitle(text), text, EMPTY_SCHEDULE);
+  }
+  const contentTokens = removeFillerPhrases(tokens);
+  const clauseText = joinTokens(contentTokens);
+  const { schedule, titleTokens } = extractSchedule(contentTokens, today);
+  const title = formatTitle(titleTokens);
+  // "20 min" alone has no task to describe, so it is kept as the title.
+  return title === ''
+    ? createItem(capitalizeTitle(clauseText), clauseText, EMPTY_SCHEDULE)
+    : createItem(title, clauseText, schedule);
+}
+
+function inheritDay(
+  item: ParsedItem,
+  dayToken: Token | null,
+  today: LocalDate,
+): ParsedItem {
+  if (dayToken === null || item.statedBucket || item.weekdays) {
+    return item;
+  }
+  const { statedBucket, deadline, weekdays } = extractSchedule(
+    [dayToken],
+    today,
+  ).schedule;
+  return { ...item, statedBucket, deadline, weekdays };
+}
+
+function splitLongItem(item: ParsedItem): ParsedItem[] {
+  const titles = splitLongTitle(item.title);
+  if (titles.length === 1) {
+    return [item];
+  }
+  return titles.map((title, index) => ({
+    ...item,
+    title,
+    clauseText: title,
+    // The duration covers the whole clause, so it counts once.
+    remainingMinutes: index === 0 ? item.remainingMinutes : null,
+  }));
+}
+
 /**
  * Returns the item for the `tokens` of one clause: none when it is only filler, and several when it
- * is too long for one title. `inheritedSchedule` applies when the clause names no day of its own.
+ * is too long for one title. `dayToken` applies when the clause names no day of its own.
  */
 export function parseClause(
   tokens: Token[],
-  inheritedSchedule: Schedule | null,
+  dayToken: Token | null,
   today: LocalDate,
 ): ParsedItem[] {
-  const contentTokens = removeFillerPhrases(tokens);
-  if (contentTokens.length === 0) {
-    return [];
-  }
-  const extraction = extractSchedule(contentTokens, today);
-  const { statedBucket, weekdays, remainingMinutes } = extraction.schedule;
-  const schedule =
-    inheritedSchedule && !statedBucket && !weekdays
-      ? { ...inheritedSchedule, remainingMinutes }
-      : extraction.schedule;
-
-  const title = formatTitle(extraction.titleTokens);
-  if (title === '') {
-    // "20 min" alone has nothing to describe, so it is kept as a title.
-    return splitLongTitle(formatTitle(contentTokens)).map(part =>
-      createItem(part, part, EMPTY_SCHEDULE),
-    );
-  }
-  const parts = splitLongTitle(title);
-  if (parts.length === 1) {
-    return [createItem(title, joinTokens(contentTokens), schedule)];
-  }
-  // The duration covers the whole clause, so only the first part counts it.
-  return parts.map((part, index) =>
-    createItem(
-      part,
-      part,
-      index === 0 ? schedule : { ...schedule, remainingMinutes: null },
-    ),
-  );
+  const item = readItem(tokens, today);
+  return item.title === ''
+    ? []
+    : splitLongItem(inheritDay(item, dayToken, today));
 }

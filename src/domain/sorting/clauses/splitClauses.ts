@@ -1,5 +1,5 @@
-import { getKey, isSeparator, type Token } from '../tokens/token';
-import { matchShortage } from '../tokens/verbPhrases';
+import { getKey, type Token } from '../tokens/token';
+import { canStartTask, matchShortage } from '../tokens/verbPhrases';
 import {
   AUXILIARY_VERBS,
   PREPOSITIONS,
@@ -11,7 +11,6 @@ import { attachOpenings } from './attachOpenings';
 import { isNewAction, refersToPreviousTask } from './isNewAction';
 import { isNewNounPhrase } from './isNewNounPhrase';
 import type { SplitContext } from './splitContext';
-import { splitDictation } from './splitDictation';
 import { splitSegments, type Segment } from './splitSegments';
 
 /** The tokens of one task. */
@@ -92,9 +91,23 @@ function startsTask(context: SplitContext): boolean {
   );
 }
 
+function hasPossibleBoundary(tokens: Token[]): boolean {
+  let hasWord = false;
+  for (const { kind, key } of tokens) {
+    if (
+      hasWord &&
+      (kind === 'word' ? canStartTask(key) : kind !== 'schedule')
+    ) {
+      return true;
+    }
+    hasWord ||= kind === 'word';
+  }
+  return false;
+}
+
 /** Groups the tokens of a line, with filler and schedule phrases marked, into one clause per task. */
 export function splitClauses(tokens: Token[]): Clause[] {
-  if (!tokens.some(isSeparator) && splitDictation(tokens).length === 1) {
+  if (!hasPossibleBoundary(tokens)) {
     return [{ tokens, isCoordinated: false }];
   }
   const segments = attachOpenings(splitSegments(tokens));

@@ -11,6 +11,7 @@ import {
 } from '../tokens/matchers';
 import { isWord, type Token } from '../tokens/token';
 import {
+  CLEFT_HEADS,
   INTENT_ADVERBS,
   INTENT_SUBJECTS,
   MODALS,
@@ -49,11 +50,24 @@ const matchNegation = matchSequence(
   matchNegativeLookahead(matchPhrases(['forget'])),
 );
 
+const matchSubjectWithModal = matchSequence(
+  matchSubject,
+  matchPhrases([...MODALS, ...SUBJECT_MODALS]),
+);
+
+/** "the first thing I need to do is". */
+const matchCleftIntent = matchSequence(
+  matchPhrases(CLEFT_HEADS),
+  matchSubjectWithModal,
+  matchPhrases(['do is']),
+);
+
 /** "I really need to", "gotta", "can you", and "I have" before a noun. */
 export const matchIntent: Matcher = matchFirst(
+  matchCleftIntent,
   matchSequence(
     matchFirst(
-      matchSequence(matchSubject, matchPhrases([...MODALS, ...SUBJECT_MODALS])),
+      matchSubjectWithModal,
       matchPhrases([...MODALS, ...QUESTION_OPENERS]),
     ),
     matchNegativeLookahead(matchNegation),

@@ -18,6 +18,7 @@ import {
 } from '../tokens/token';
 import { matchActionStart } from '../tokens/verbPhrases';
 import {
+  ACTION_LINKING_WORDS,
   CLOSING_PHRASES,
   DISCOURSE_PHRASES,
   LINKING_WORDS,
@@ -25,9 +26,13 @@ import {
 } from '../wordLists/fillerPhrases';
 import { NON_FINAL_WORDS } from '../wordLists/functionWords';
 import { UNAMBIGUOUS_VERBS } from '../wordLists/verbs';
+import {
+  matchCompleteDestination,
+  matchDestination,
+} from './destinationGrammar';
 import { matchIntent } from './intentGrammar';
-import { readOpening, startsOpening } from './readOpening';
-import { matchDestination, matchCompleteDestination } from './requestGrammar';
+import { matchOpeningPhrase, readOpening } from './readOpening';
+import { matchReminderRequest } from './requestGrammar';
 import { startsMidClauseOpening } from './startsMidClauseOpening';
 
 const matchDiscoursePhrase = matchPhrases(DISCOURSE_PHRASES);
@@ -47,14 +52,13 @@ const matchLink = matchFirst(
     matchLookahead(
       matchFirst(
         matchIntent,
+        matchReminderRequest,
+        matchCompleteDestination,
         matchPhrases([...REMINDER_PHRASES, 'yeah', 'then', 'also']),
       ),
     ),
   ),
-  matchSequence(
-    matchPhrases(['plus', 'okay', 'but first', 'lastly', 'finally']),
-    matchActionStart,
-  ),
+  matchSequence(matchPhrases(ACTION_LINKING_WORDS), matchActionStart),
 );
 
 const matchInnerPhrase = matchFirst(
@@ -93,18 +97,28 @@ function readInnerPhrase(
   return endIndex === null ? null : { value: 'filler', endIndex };
 }
 
+const matchAnyFiller = matchFirst(matchOpeningPhrase, matchInnerPhrase);
+
+function hasFillerPhrase(tokens: Token[]): boolean {
+  for (let index = 0; index < tokens.length; index++) {
+    if (matchAnyFiller(tokens, index) !== null) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Merges each filler phrase of a line into one token of kind filler, intent, request or destination. */
 export function markFillerPhrases(tokens: Token[]): Token[] {
+  if (!hasFillerPhrase(tokens)) {
+    return tokens;
+  }
   const markedTokens: Token[] = [];
   let expectsDestination = false;
   let index = 0;
   while (index < tokens.length) {
     const isClauseStart = index === 0 || isSeparator(tokens[index - 1]);
-    if (
-      isClauseStart
-        ? startsOpening(tokens, index)
-        : startsMidClauseOpening(tokens, index, markedTokens)
-    ) {
+    if (isClauseStart || startsMidClauseOpening(tokens, index, markedTokens)) {
       const opening = readOpening(tokens, index);
       opening.tokens.forEach(token => markedTokens.push(token));
       expectsDestination = expectsDestination || opening.expectsDestination;

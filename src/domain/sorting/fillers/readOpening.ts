@@ -1,12 +1,15 @@
 import { isDayToken } from '../schedule/schedulePhrase';
 import {
   matchFirst,
+  matchNegativeLookahead,
   matchPhrases,
   matchSequence,
+  matchToken,
   type Matcher,
 } from '../tokens/matchers';
 import {
   getKey,
+  isWord,
   mergeTokens,
   type ReadResult,
   type Token,
@@ -21,11 +24,10 @@ import {
   OPENING_PHRASES,
   REMINDER_PHRASES,
 } from '../wordLists/fillerPhrases';
+import { matchAddToListVerb, matchDestination } from './destinationGrammar';
 import { matchIntent, matchPreamble } from './intentGrammar';
 import {
   matchAddEventVerb,
-  matchAddToListVerb,
-  matchDestination,
   matchReminderRequest,
   matchVerblessRequest,
 } from './requestGrammar';
@@ -81,14 +83,32 @@ const CLEAR_RULES: OpeningRule[] = [
   { matcher: matchAddEventVerb, kind: 'request', allowsConnector: false },
 ];
 
+/** The end of "I have an interview on Monday, set a reminder for that". */
+const matchBackReference = matchSequence(
+  matchPhrases(['about', 'for', 'of']),
+  matchPhrases(['it', 'that', 'this', 'then', 'this event', 'the same']),
+  matchNegativeLookahead(
+    matchToken(token => isWord(token) && token.key !== 'please'),
+  ),
+);
+
 const CONNECTOR_RULES: OpeningRule[] = [
+  { matcher: matchBackReference, kind: 'filler' },
   {
-    matcher: matchPhrases(['for me', 'for myself', ',', ':', '-']),
+    matcher: matchPhrases([
+      'for me',
+      'for myself',
+      'on my phone',
+      'in my phone',
+      ',',
+      ':',
+      '-',
+    ]),
     kind: 'filler',
   },
   {
     matcher: matchPhrases([...ACTION_CONNECTORS, 'add', 'include']),
-    kind: 'filler',
+    kind: 'intent',
     allowsConnector: false,
   },
   {
@@ -105,16 +125,10 @@ const RULES_WITH_CONNECTORS = [
   AMBIGUOUS_RULE,
 ];
 
-const matchFirstRule = matchFirst(
+/** The first filler phrase of an opening. */
+export const matchOpeningPhrase = matchFirst(
   ...RULES_WITHOUT_CONNECTORS.map(rule => rule.matcher),
 );
-
-/** True when a filler or schedule phrase starts at `index`. */
-export function startsOpening(tokens: Token[], index: number): boolean {
-  return (
-    tokens[index].kind === 'schedule' || matchFirstRule(tokens, index) !== null
-  );
-}
 
 function readRule(
   tokens: Token[],

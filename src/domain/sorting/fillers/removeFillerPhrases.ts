@@ -5,6 +5,10 @@ function isSchedule(token: Token): boolean {
   return token.kind === 'schedule';
 }
 
+function isContent({ kind }: Token): boolean {
+  return kind === 'word' || kind === 'schedule';
+}
+
 function findLastWordIndex(tokens: Token[]): number {
   let index = tokens.length - 1;
   while (index >= 0 && !isWord(tokens[index])) {
@@ -27,7 +31,7 @@ function trimEnding(ending: Token[]): Token[] {
  * "buy milk and maybe eggs". A clause with no word keeps its opener: "remind me at 5".
  */
 export function removeFillerPhrases(tokens: Token[]): Token[] {
-  if (tokens.every(isWord)) {
+  if (tokens.every(isContent)) {
     return tokens;
   }
   const firstWordIndex = tokens.findIndex(isWord);

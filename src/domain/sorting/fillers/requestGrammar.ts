@@ -11,32 +11,27 @@ import {
   type Matcher,
 } from '../tokens/matchers';
 import { isWord, type Token } from '../tokens/token';
-import { matchActionStart } from '../tokens/verbPhrases';
+import {
+  canStartObject,
+  matchActionStart,
+  startsAction,
+} from '../tokens/verbPhrases';
 import {
   ACTION_CONNECTORS,
   EVENT_CONNECTORS,
 } from '../wordLists/fillerPhrases';
-import { DETERMINERS, PREPOSITIONS } from '../wordLists/functionWords';
-import { APPOINTMENT_NOUNS, COMPOUND_HEADS } from '../wordLists/nouns';
+import { PREPOSITIONS } from '../wordLists/functionWords';
+import { APPOINTMENT_NOUNS } from '../wordLists/nouns';
 import {
   ADD_EVENT_VERBS,
-  ADD_VERBS,
   CREATE_VERBS,
-  DESTINATION_PREPOSITIONS,
   ENTRY_NOUNS,
-  GENERIC_LIST_NOUNS,
-  LIST_CONTENT_WORDS,
-  OWN_LIST_NAMES,
-  PASSIVE_LINKS,
   REMINDER_MODIFIERS,
   REMINDER_NOUNS,
-  TASK_LIST_NOUNS,
-  TASK_REFERENCES,
   UPDATE_VERBS,
 } from '../wordLists/requestWords';
+import { matchDestination, matchListName } from './destinationGrammar';
 
-/** How many tokens can stand between "add" and "to my list". */
-const MAX_TASK_LENGTH = 30;
 /** How many words can stand before a noun: "a follow-up dentist appointment". */
 const MAX_MODIFIER_COUNT = 3;
 
@@ -46,71 +41,7 @@ function isModifier(token: Token): boolean {
   );
 }
 
-function isListModifier(token: Token): boolean {
-  return (
-    isWord(token) && !PREPOSITIONS.has(token.key) && !DETERMINERS.has(token.key)
-  );
-}
-
 const matchSchedule = matchToken(token => token.kind === 'schedule');
-const matchAddVerb = matchPhrases(ADD_VERBS);
-const matchOwner = matchPhrases(['my', 'the', 'our', 'your', 'a', 'this']);
-const matchTaskListNoun = matchPhrases(TASK_LIST_NOUNS);
-
-/** "my current to do list", "the calendar", "my list of things to do". */
-const matchListName = matchSequence(
-  matchFirst(
-    matchPhrases(OWN_LIST_NAMES),
-    matchSequence(
-      matchOptional(matchOwner),
-      matchPhrases([...TASK_LIST_NOUNS, ...GENERIC_LIST_NOUNS]),
-    ),
-    matchSequence(
-      matchOwner,
-      matchWithin(MAX_MODIFIER_COUNT, isListModifier, matchTaskListNoun),
-    ),
-  ),
-  matchOptional(
-    matchFirst(
-      matchSequence(
-        matchPhrases(['of']),
-        matchWithin(1, isListModifier, matchPhrases(LIST_CONTENT_WORDS)),
-        matchRepeated(matchPhrases(LIST_CONTENT_WORDS)),
-      ),
-      matchSequence(
-        matchPhrases(['to do']),
-        matchNegativeLookahead(matchToken(isWord)),
-      ),
-    ),
-  ),
-  // "the list of guests" and "the calendar invite" are objects.
-  matchFirst(
-    matchActionStart,
-    matchNegativeLookahead(
-      matchToken(({ key }) => key === 'of' || COMPOUND_HEADS.has(key)),
-    ),
-  ),
-);
-
-const matchPlainDestination = matchSequence(
-  matchPhrases(DESTINATION_PREPOSITIONS),
-  matchListName,
-);
-
-/** A destination with its own verb: "needs to be on my to do list", "add it to my calendar". */
-export const matchCompleteDestination: Matcher = matchSequence(
-  matchFirst(
-    matchSequence(matchAddVerb, matchPhrases(TASK_REFERENCES)),
-    matchPhrases(PASSIVE_LINKS),
-  ),
-  matchPlainDestination,
-);
-
-/** "to my to do list", "in the calendar". */
-export const matchDestination: Matcher = matchFirst(
-  matchCompleteDestination,
-  matchPlainDestination,
-);
 
 const matchCreateVerb = matchPhrases(CREATE_VERBS);
 const matchReminderModifiers = matchRepeated(matchPhrases(REMINDER_MODIFIERS));
@@ -122,10 +53,19 @@ const matchReminderNoun = matchSequence(
   ),
 );
 
+/** The "lunch" of "set an event for tomorrow lunch with Mike". */
+const matchTitleAfterSchedule: Matcher = (tokens, index) =>
+  tokens[index - 1].kind === 'schedule' &&
+  canStartObject(tokens, index) &&
+  !startsAction(tokens, index)
+    ? index
+    : null;
+
 /** What shows that "an alarm" or "an event" only introduces the task. */
 const matchEntryContent = matchSequence(
   matchRepeated(matchFirst(matchSchedule, matchDestination)),
   matchFirst(
+    matchTitleAfterSchedule,
     matchPhrases([...EVENT_CONNECTORS, ':', 'that', 'saying']),
     matchSequence(matchPhrases(['to']), matchActionStart),
   ),
@@ -161,19 +101,6 @@ export const matchReminderRequest: Matcher = matchFirst(
         ),
       ),
     ),
-  ),
-);
-
-/** The "add" of "add milk to my list". */
-export const matchAddToListVerb: Matcher = matchSequence(
-  matchAddVerb,
-  // "I need to" and "I need you to" are intents.
-  matchFirst(
-    matchLookahead(matchPlainDestination),
-    matchNegativeLookahead(matchPhrases(['to', 'you'])),
-  ),
-  matchLookahead(
-    matchWithin(MAX_TASK_LENGTH, token => token.key !== '.', matchDestination),
   ),
 );
 

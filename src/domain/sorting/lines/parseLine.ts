@@ -22,6 +22,8 @@ export interface ParsedLine {
 }
 
 const LABEL_LEVEL = 7;
+/** The keys that can follow a label. '' is the end of the line. */
+const LABEL_ENDINGS = [':', '-', ''];
 
 const MARKDOWN_HEADING = /^(#{1,6}) (.*)$/;
 const MARKDOWN_BOLD = /\*\*([^* ][^*]*)\*\*/g;
@@ -52,6 +54,14 @@ function findLabelToken(label: Token[]): Token | null {
     : label.find(isLabelToken) ?? null;
 }
 
+/** "Work:" or "**Work**". */
+function isTopicLabel(line: string, tokens: Token[]): boolean {
+  const topicLength = matchTopicLabel(tokens, 0);
+  return topicLength === tokens.length
+    ? line.startsWith('**')
+    : topicLength === tokens.length - 1 && tokens[topicLength].key === ':';
+}
+
 function readTokens(text: string): Token[] {
   const plainText = text.includes('**')
     ? collapseWhitespace(text.replace(MARKDOWN_BOLD, '$1'))
@@ -61,7 +71,7 @@ function readTokens(text: string): Token[] {
 
 /** Separates a heading or a leading label from the tasks on `line`. */
 export function parseLine(line: string): ParsedLine {
-  const heading = MARKDOWN_HEADING.exec(line);
+  const heading = line[0] === '#' ? MARKDOWN_HEADING.exec(line) : null;
   const tokens = readTokens(heading ? heading[2] : line);
   if (heading) {
     return {
@@ -71,21 +81,19 @@ export function parseLine(line: string): ParsedLine {
     };
   }
 
-  const labelLength = matchLabel(tokens, 0) ?? 0;
-  const hasDelimiter = [':', '-'].includes(getKey(tokens, labelLength));
-  if (labelLength > 0 && (hasDelimiter || labelLength === tokens.length)) {
+  const labelLength = matchLabel(tokens, 0);
+  if (
+    labelLength !== null &&
+    LABEL_ENDINGS.includes(getKey(tokens, labelLength))
+  ) {
     const taskTokens = tokens.slice(labelLength + 1);
-    const headingLevel = taskTokens.length === 0 ? LABEL_LEVEL : null;
-    const labelToken = findLabelToken(tokens.slice(0, labelLength));
-    return { headingLevel, labelToken, tokens: taskTokens };
+    return {
+      headingLevel: taskTokens.length === 0 ? LABEL_LEVEL : null,
+      labelToken: findLabelToken(tokens.slice(0, labelLength)),
+      tokens: taskTokens,
+    };
   }
-
-  const topicLength = matchTopicLabel(tokens, 0);
-  const isTopicLabel =
-    getKey(tokens, tokens.length - 1) === ':'
-      ? topicLength === tokens.length - 1
-      : topicLength === tokens.length && line.startsWith('**');
-  return isTopicLabel
+  return isTopicLabel(line, tokens)
     ? { headingLevel: LABEL_LEVEL, labelToken: null, tokens: [] }
     : { headingLevel: null, labelToken: null, tokens };
 }

@@ -2,8 +2,9 @@ import { getWeekday, type LocalDate } from '../../dates/localDate';
 import type { Bucket } from '../../tasks/task';
 import type { ParsedItem } from '../parsedItem';
 import type { Token } from '../tokens/token';
+import type { DateExpression } from './dateExpression';
 import { resolveDate } from './resolveDate';
-import { isTimeToken, type DateExpression } from './schedulePhrase';
+import { isTimeToken } from './schedulePhrase';
 
 export type Schedule = Omit<ParsedItem, 'title' | 'clauseText'>;
 

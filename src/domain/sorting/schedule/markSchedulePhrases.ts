@@ -1,26 +1,11 @@
-import { mergeTokens, type ReadResult, type Token } from '../tokens/token';
+import { mergeTokens, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { canStartSchedulePhrase } from './canStartSchedulePhrase';
-import { readDayPhrase } from './readDayPhrase';
-import { readDuration } from './readDuration';
-import { readRecurrence } from './readRecurrence';
-import { readTime } from './readTime';
-import { isTimeToken, type SchedulePhrase } from './schedulePhrase';
+import { readSchedulePhrase } from './readSchedulePhrase';
+import { isTimeToken } from './schedulePhrase';
 
 const OPENING_BRACKETS = '([';
 const BRACKETED_TEXT = /^[([]([^([]+)[)\]]$/;
-
-function readSchedulePhrase(
-  tokens: Token[],
-  index: number,
-): ReadResult<SchedulePhrase> | null {
-  return (
-    readRecurrence(tokens, index) ??
-    readDayPhrase(tokens, index) ??
-    readTime(tokens, index) ??
-    readDuration(tokens, index)
-  );
-}
 
 /** Turns "(due Friday, 2h)" into "(due Friday)" and "(2h)". Any other token is returned as it is. */
 function markBracketedPhrases(token: Token): Token[] {

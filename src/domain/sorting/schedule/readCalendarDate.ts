@@ -8,10 +8,11 @@ import {
 } from '../tokens/token';
 import { MINUTES_BY_UNIT, MONTHS_BY_NAME } from '../wordLists/scheduleWords';
 import { readCardinal, readOrdinal } from './readNumber';
-import type { DateExpression } from './schedulePhrase';
+import type { DateExpression } from './dateExpression';
 
 type DateResult = ReadResult<DateExpression> | null;
 
+const CENTURY_START = 2000;
 const MONTH_COUNT = 12;
 const MAX_DAY_OF_MONTH = 31;
 
@@ -22,6 +23,11 @@ const NUMERIC_DATE_WITH_YEAR =
   /^\d\d?\/\d\d?\/\d\d$|^\d\d?[-./]\d\d?[-./]\d{4}$/;
 const DATE_DELIMITER = /[-./]/;
 
+const matchCentury = matchPhrases([
+  'twenty',
+  'two thousand',
+  'two thousand and',
+]);
 const matchThisMonth = matchPhrases(['of the month', 'of this month']);
 const matchNextMonth = matchPhrases(['of next month', 'next month']);
 
@@ -36,19 +42,32 @@ function readDayNumber(
     : null;
 }
 
+/** "2027", "twenty twenty seven" or "two thousand and twenty seven". */
+function readYearNumber(
+  tokens: Token[],
+  index: number,
+): ReadResult<number> | null {
+  const key = getKey(tokens, index);
+  if (YEAR.test(key)) {
+    return { value: Number(key), endIndex: index + 1 };
+  }
+  const centuryEndIndex = matchCentury(tokens, index);
+  const year =
+    centuryEndIndex === null ? null : readCardinal(tokens, centuryEndIndex);
+  return year && { value: CENTURY_START + year.value, endIndex: year.endIndex };
+}
+
 /** Completes `dayAndMonth` with the year at `index`, if there is one. */
 function readYear(
   tokens: Token[],
   index: number,
   dayAndMonth: string,
 ): DateResult {
-  const yearIndex = skipKey(tokens, index, ',');
-  const year = getKey(tokens, yearIndex);
-  const hasYear = YEAR.test(year);
-  const text = hasYear ? `${dayAndMonth} ${year}` : dayAndMonth;
+  const year = readYearNumber(tokens, skipKey(tokens, index, ','));
+  const text = year ? `${dayAndMonth} ${year.value}` : dayAndMonth;
   return {
-    value: { type: 'calendar', text, hasYear },
-    endIndex: hasYear ? yearIndex + 1 : index,
+    value: { type: 'calendar', text, isYearInferred: year === null },
+    endIndex: year?.endIndex ?? index,
   };
 }
 
@@ -100,7 +119,7 @@ function readNumericDate(
       hasClearFieldOrder(text));
   return isDate
     ? {
-        value: { type: 'calendar', text, hasYear: !isShortDate },
+        value: { type: 'calendar', text, isYearInferred: isShortDate },
         endIndex: index + 1,
       }
     : null;
@@ -141,6 +160,9 @@ export function readCalendarDate(
   index: number,
   hasPreposition: boolean,
 ): DateResult {
+  if (index >= tokens.length) {
+    return null;
+  }
   return (
     readMonthFirstDate(tokens, index) ??
     readDayFirstDate(tokens, index) ??

@@ -1,5 +1,5 @@
-import { WEEKDAY_NAMES } from '../../dates/weekdayNames';
 import { matchOptional, matchPhrases, matchSequence } from '../tokens/matchers';
+import { createPhraseReader } from '../tokens/phraseReader';
 import {
   getKey,
   skipKey,
@@ -15,16 +15,17 @@ import {
 } from '../wordLists/scheduleWords';
 import { readCalendarDate } from './readCalendarDate';
 import { readQuantity } from './readNumber';
-import type { DateExpression } from './schedulePhrase';
+import {
+  COMING_FRIDAY,
+  createDayOffset,
+  NEXT_FRIDAY,
+  TODAY,
+  TOMORROW,
+  type DateExpression,
+  type DayOffset,
+} from './dateExpression';
 
 type DateResult = ReadResult<DateExpression> | null;
-
-export function createRelativeDate(
-  text: string,
-  extraDayCount = 0,
-): DateExpression {
-  return { type: 'relative', text, extraDayCount };
-}
 
 const matchNextPrefix = matchPhrases(['next', 'next week', 'next week on']);
 const matchThisPrefix = matchPhrases([
@@ -56,6 +57,7 @@ function readWeekdayDate(
     skipKey(tokens, nameIndex + 1, ','),
     true,
   );
+  // "Friday first thing" is not Friday the 1st.
   if (calendarDate && getKey(tokens, calendarDate.endIndex) !== 'thing') {
     return calendarDate;
   }
@@ -69,32 +71,23 @@ function readWeekdayDate(
   const nextWeekEndIndex = matchNextWeek(tokens, nameIndex + 1);
   const isNextWeek = nextPrefixEndIndex !== null || nextWeekEndIndex !== null;
   return {
-    value: createRelativeDate(
-      (isNextWeek ? 'next ' : '') + WEEKDAY_NAMES[weekday],
-    ),
+    value: isNextWeek
+      ? { type: 'nextWeek', weekday }
+      : createDayOffset(0, weekday),
     endIndex:
       nextWeekEndIndex ?? matchThisWeek(tokens, nameIndex + 1) ?? nameIndex + 1,
   };
 }
 
-/** "from now", "from tomorrow" or "on Friday", after "a week". The value is a chrono-node phrase. */
-function readOffsetOrigin(
-  tokens: Token[],
-  index: number,
-): ReadResult<string> | null {
-  const preposition = getKey(tokens, index);
-  const key = getKey(tokens, index + 1);
-  const weekday = WEEKDAYS_BY_NAME.get(key);
-  if (
-    weekday !== undefined &&
-    (preposition === 'from' || preposition === 'on')
-  ) {
-    return { value: WEEKDAY_NAMES[weekday], endIndex: index + 2 };
-  }
-  return preposition === 'from' && ['now', 'today', 'tomorrow'].includes(key)
-    ? { value: key, endIndex: index + 2 }
-    : null;
-}
+/** "from now", "from tomorrow" or "on Friday", after "a week". */
+const readOffsetOrigin = createPhraseReader<DayOffset>([
+  [['from now', 'from today'], TODAY],
+  [['from tomorrow'], TOMORROW],
+  ...[...WEEKDAYS_BY_NAME].map(([name, weekday]): [string[], DayOffset] => [
+    [`from ${name}`, `on ${name}`],
+    createDayOffset(0, weekday),
+  ]),
+]);
 
 const matchOffsetPrefix = matchPhrases([
   'in',
@@ -120,36 +113,45 @@ function readOffsetDate(tokens: Token[], index: number): DateResult {
   const unit = getKey(tokens, count.endIndex).replace(POSSESSIVE_SUFFIX, '');
   const daysPerUnit = DAYS_BY_UNIT.get(unit);
   if (daysPerUnit !== undefined) {
-    const dayCount = count.value * daysPerUnit;
+    const { dayCount, weekday } = origin?.value ?? TODAY;
     return {
-      value: createRelativeDate(origin?.value ?? 'today', dayCount),
+      value: createDayOffset(dayCount + count.value * daysPerUnit, weekday),
       endIndex,
     };
   }
   return ['month', 'months', 'year', 'years'].includes(unit)
-    ? { value: createRelativeDate(`in ${count.value} ${unit}`), endIndex }
+    ? {
+        value: {
+          type: 'calendar',
+          text: `in ${count.value} ${unit}`,
+          isYearInferred: false,
+        },
+        endIndex,
+      }
     : null;
 }
 
-const END_OF_DAY = createRelativeDate('today');
-const END_OF_WEEK = createRelativeDate('Friday');
-const END_OF_MONTH: DateExpression = { type: 'monthEnd', text: 'today' };
+const END_OF_MONTH: DateExpression = { type: 'monthEnd', text: 'in 0 months' };
 
-const PERIOD_ENDS = new Map<string, DateExpression>([
-  ['day', END_OF_DAY],
-  ['today', END_OF_DAY],
-  ['tomorrow', createRelativeDate('tomorrow')],
-  ['week', END_OF_WEEK],
-  ['next week', createRelativeDate('next Friday')],
-  ['month', END_OF_MONTH],
-  ['next month', { type: 'monthEnd', text: 'next month' }],
-  ['year', { type: 'monthEnd', text: '31 december' }],
+const readPeriod = createPhraseReader<DateExpression>([
+  [['day', 'today'], TODAY],
+  [['tomorrow'], TOMORROW],
+  [['week'], COMING_FRIDAY],
+  [['next week'], NEXT_FRIDAY],
+  [['month'], END_OF_MONTH],
+  [['next month'], { type: 'monthEnd', text: 'in 1 month' }],
+  [['year'], { type: 'monthEnd', text: '1 december' }],
+  ...[...MONTHS_BY_NAME].map(([name, month]): [string[], DateExpression] => [
+    [name],
+    { type: 'monthEnd', text: `1 ${month}` },
+  ]),
 ]);
 
-const PERIOD_END_ABBREVIATIONS = new Map([
-  ['eod', END_OF_DAY],
-  ['eow', END_OF_WEEK],
-  ['eom', END_OF_MONTH],
+const readNamedDate = createPhraseReader<DateExpression>([
+  [['day after tomorrow', 'the day after tomorrow'], createDayOffset(2)],
+  [['eod'], TODAY],
+  [['eow'], COMING_FRIDAY],
+  [['eom'], END_OF_MONTH],
 ]);
 
 const matchEndOf = matchSequence(
@@ -157,29 +159,11 @@ const matchEndOf = matchSequence(
   matchOptional(matchPhrases(['the', 'this'])),
 );
 
-/** "end of month", "the end of next week", "end of March", "EOD". */
+/** "end of month", "the end of next week", "end of March". */
 function readPeriodEnd(tokens: Token[], index: number): DateResult {
   const periodIndex = matchEndOf(tokens, index);
-  if (periodIndex === null) {
-    const value = PERIOD_END_ABBREVIATIONS.get(getKey(tokens, index));
-    return value ? { value, endIndex: index + 1 } : null;
-  }
-  const endIndex = skipKey(tokens, periodIndex, 'next') + 1;
-  const period = tokens
-    .slice(periodIndex, endIndex)
-    .map(token => token.key)
-    .join(' ');
-  const month = MONTHS_BY_NAME.get(period);
-  const value: DateExpression | undefined = month
-    ? { type: 'monthEnd', text: month }
-    : PERIOD_ENDS.get(period);
-  return value ? { value, endIndex } : null;
+  return periodIndex === null ? null : readPeriod(tokens, periodIndex);
 }
-
-const matchDayAfterTomorrow = matchPhrases([
-  'day after tomorrow',
-  'the day after tomorrow',
-]);
 
 /** Reads any date other than "today" and "tomorrow". `hasPreposition` is true after "on", "by" or "due". */
 export function readDate(
@@ -187,14 +171,11 @@ export function readDate(
   index: number,
   hasPreposition: boolean,
 ): DateResult {
-  const endIndex = matchDayAfterTomorrow(tokens, index);
-  if (endIndex !== null) {
-    return { value: createRelativeDate('tomorrow', 1), endIndex };
-  }
   return (
     readWeekdayDate(tokens, index, hasPreposition) ??
     readCalendarDate(tokens, index, hasPreposition) ??
     readOffsetDate(tokens, index) ??
-    readPeriodEnd(tokens, index)
+    readPeriodEnd(tokens, index) ??
+    readNamedDate(tokens, index)
   );
 }

@@ -19,9 +19,14 @@ import {
   WEEKEND_PHRASES,
 } from '../wordLists/scheduleWords';
 import { PHRASAL_VERBS } from '../wordLists/verbs';
-import { createRelativeDate, readDate } from './readDate';
+import {
+  COMING_SATURDAY,
+  TODAY,
+  TOMORROW,
+  type DateExpression,
+} from './dateExpression';
+import { readDate } from './readDate';
 import type {
-  DateExpression,
   PhraseForm,
   SchedulePhrase,
   ScheduleValue,
@@ -44,22 +49,13 @@ const readNamedDay = createPhraseReader<{
 }>([
   [
     TODAY_PHRASES,
-    {
-      meaning: { type: 'bucket', bucket: 'today' },
-      dueDate: createRelativeDate('today'),
-    },
+    { meaning: { type: 'bucket', bucket: 'today' }, dueDate: TODAY },
   ],
   [
     ['tomorrow'],
-    {
-      meaning: { type: 'bucket', bucket: 'tomorrow' },
-      dueDate: createRelativeDate('tomorrow'),
-    },
+    { meaning: { type: 'bucket', bucket: 'tomorrow' }, dueDate: TOMORROW },
   ],
-  [
-    WEEKEND_PHRASES,
-    { meaning: { type: 'weekend' }, dueDate: createRelativeDate('Saturday') },
-  ],
+  [WEEKEND_PHRASES, { meaning: { type: 'weekend' }, dueDate: COMING_SATURDAY }],
   [LATER_PHRASES, { meaning: { type: 'bucket', bucket: 'later' } }],
 ]);
 
@@ -118,14 +114,18 @@ function readDay(
   preposition: Preposition,
 ): ReadResult<ScheduleValue> | null {
   const isDueDate = preposition === 'due' || getKey(tokens, index) === 'within';
-  const date = readDate(tokens, index, preposition !== 'none');
+  const namedDay = readNamedDay(tokens, index);
+  // A named day that more words follow can start a date: "next week on Monday".
+  const date =
+    namedDay?.endIndex === tokens.length
+      ? null
+      : readDate(tokens, index, preposition !== 'none');
   if (date) {
     return {
       value: { type: 'date', expression: date.value, isDueDate },
       endIndex: date.endIndex,
     };
   }
-  const namedDay = readNamedDay(tokens, index);
   if (namedDay === null) {
     return null;
   }

@@ -1,120 +1,56 @@
 import { matchPhrases } from '../tokens/matchers';
-import { getKey, isCapitalized, isWord, type Token } from '../tokens/token';
+import { hasOnlyWords, isWord, type Token } from '../tokens/token';
 import { readVerbPhrase } from '../tokens/verbPhrases';
 import {
-  DAY_NAME_MODIFIERS,
   EMBEDDING_WORDS,
   RECURRENCE_WORDS,
 } from '../wordLists/scheduleContextWords';
-import {
-  DETERMINERS,
-  NON_FINAL_WORDS,
-  PREPOSITIONS,
-  SUBJECT_PRONOUNS,
-  SUBORDINATORS,
-} from '../wordLists/functionWords';
-import { parseWordList } from '../wordLists/parseWordList';
+import { DETERMINERS } from '../wordLists/functionWords';
 import { SCHEDULING_VERBS } from '../wordLists/requestWords';
 import { isDoubtfulDuration } from './isDoubtfulDuration';
+import {
+  completesPreviousWord,
+  isPartOfName,
+  isPartOfRange,
+  modifiesNextWord,
+} from './phraseNeighbours';
 import { isDayToken, type SchedulePhrase } from './schedulePhrase';
 
 interface ClauseContext {
   tokens: Token[];
   /** The index of the first word, or the token count when there is none. */
   firstWordIndex: number;
-  /** The index at which "if the shop is open" starts, or -1. */
-  subordinateIndex: number;
+  /** The index at which "if the shop is open" starts, or the token count. */
+  embeddingIndex: number;
   hasRequest: boolean;
-  hasLowerCaseWord: boolean;
   hasUnsupportedRecurrence: boolean;
 }
-
-/** A schedule phrase before any other word modifies that word: "Sunday roast", "2 minute noodles". */
-const FOLLOWING_WORDS: ReadonlySet<string> = new Set([
-  ...[...PREPOSITIONS].filter(word => !['of', 'than', 'except'].includes(word)),
-  ...SUBORDINATORS,
-  ...SUBJECT_PRONOUNS,
-  ...parseWordList(
-    'again, but, early, instead, online, or, sharp, so, starting, urgent, using',
-  ),
-]);
-
-const RANGE_WORDS = new Set(
-  parseWordList('-, and, or, through, till, to, until'),
-);
-const STARTS_WITH_LETTER = /^[a-zà-ÿ]/;
-const CAPITALIZED_DAY_WORD =
-  /\b(Today|Tonight|Tomorrow|Later|Daily|Day|Night|Minutes)\b/;
 
 const matchSchedulingVerb = matchPhrases(SCHEDULING_VERBS);
 
 function getClauseContext(tokens: Token[]): ClauseContext {
-  const wordIndex = tokens.findIndex(isWord);
-  const firstWordIndex = wordIndex === -1 ? tokens.length : wordIndex;
+  let firstWordIndex = tokens.length;
+  let embeddingIndex = tokens.length;
+  let hasRequest = false;
+  let hasUnsupportedRecurrence = false;
+  for (let index = 0; index < tokens.length; index++) {
+    const { kind, key } = tokens[index];
+    if (kind === 'word' && index < firstWordIndex) {
+      firstWordIndex = index;
+      hasRequest ||= matchSchedulingVerb(tokens, index) !== null;
+    } else if (kind === 'word' && EMBEDDING_WORDS.has(key)) {
+      embeddingIndex = Math.min(embeddingIndex, index);
+    }
+    hasRequest ||= kind === 'request' || kind === 'destination';
+    hasUnsupportedRecurrence ||= RECURRENCE_WORDS.has(key);
+  }
   return {
     tokens,
     firstWordIndex,
-    subordinateIndex: tokens.findIndex(
-      ({ key }, index) => index > firstWordIndex && EMBEDDING_WORDS.has(key),
-    ),
-    hasRequest:
-      tokens.some(({ kind }) => kind === 'request' || kind === 'destination') ||
-      matchSchedulingVerb(tokens, firstWordIndex) !== null,
-    hasLowerCaseWord: tokens.some(({ text }) => STARTS_WITH_LETTER.test(text)),
-    hasUnsupportedRecurrence: tokens.some(({ key }) =>
-      RECURRENCE_WORDS.has(key),
-    ),
+    embeddingIndex,
+    hasRequest,
+    hasUnsupportedRecurrence,
   };
-}
-
-/** "Psychology Today", "The Day After Tomorrow", "Saturday Night Live". */
-function isPartOfName(
-  { tokens, hasLowerCaseWord }: ClauseContext,
-  index: number,
-): boolean {
-  if (
-    index === 0 ||
-    !hasLowerCaseWord ||
-    !CAPITALIZED_DAY_WORD.test(tokens[index].text)
-  ) {
-    return false;
-  }
-  const nearbyWords = tokens
-    .slice(Math.max(1, index - 1), index + 2)
-    .flatMap(token => token.text.split(' '));
-  return nearbyWords.filter(isCapitalized).length > 1;
-}
-
-/** "Monday to Friday", "today or tomorrow". */
-function isPartOfRange(tokens: Token[], index: number): boolean {
-  return [-1, 1].some(step => {
-    const otherToken = tokens[index + 2 * step];
-    return (
-      RANGE_WORDS.has(getKey(tokens, index + step)) &&
-      isDayToken(otherToken) &&
-      otherToken.phrase?.form !== 'standalone'
-    );
-  });
-}
-
-function modifiesNextWord(tokens: Token[], index: number): boolean {
-  const nextKey = getKey(tokens, index + 1);
-  return (
-    isWord(tokens[index + 1]) &&
-    STARTS_WITH_LETTER.test(nextKey) &&
-    !FOLLOWING_WORDS.has(nextKey)
-  );
-}
-
-/** "about Friday", "the daily", "Black Friday", "plan next week". */
-function completesPreviousWord(tokens: Token[], index: number): boolean {
-  const previousKey = getKey(tokens, index - 1);
-  return (
-    isWord(tokens[index - 1]) &&
-    (NON_FINAL_WORDS.has(previousKey) ||
-      DAY_NAME_MODIFIERS.has(previousKey) ||
-      (previousKey === 'plan' && !isWord(tokens[index - 2])))
-  );
 }
 
 /** Judges a phrase that comes before the first word of its clause. */
@@ -147,14 +83,11 @@ function isTrustedAfterWord(
   index: number,
   phrase: SchedulePhrase,
 ): boolean {
-  const { tokens, subordinateIndex, hasRequest } = context;
-  const isInSubordinateClause =
-    subordinateIndex !== -1 &&
-    subordinateIndex < index &&
-    isWord(tokens[index - 1]);
+  const { tokens, embeddingIndex, hasRequest } = context;
+  const isEmbedded = embeddingIndex < index && isWord(tokens[index - 1]);
   const isTomorrow = phrase.type === 'bucket' && phrase.bucket === 'tomorrow';
   if (
-    (isInSubordinateClause && !hasRequest) ||
+    (isEmbedded && !hasRequest) ||
     (modifiesNextWord(tokens, index) && !isTomorrow)
   ) {
     return false;
@@ -183,8 +116,8 @@ function isTrusted(
     return true;
   }
   if (
-    isPartOfName(context, index) ||
-    (isDayToken(tokens[index]) && isPartOfRange(tokens, index)) ||
+    isPartOfName(tokens, index) ||
+    isPartOfRange(tokens, index) ||
     (phrase.type === 'date' && context.hasUnsupportedRecurrence)
   ) {
     return false;
@@ -202,7 +135,7 @@ function isTrusted(
 
 /** Turns each schedule phrase of the clause that may mean something else back into a word. */
 export function rejectDoubtfulPhrases(tokens: Token[]): Token[] {
-  if (tokens.every(token => token.phrase === null)) {
+  if (hasOnlyWords(tokens)) {
     return tokens;
   }
   const context = getClauseContext(tokens);

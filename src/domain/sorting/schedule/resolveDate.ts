@@ -1,6 +1,6 @@
-import { casual } from 'chrono-node/en';
 import type { LocalDate } from '../../dates/localDate';
-import type { DateExpression } from './schedulePhrase';
+import type { DateExpression } from './dateExpression';
+import { parseWithChrono } from './parseWithChrono';
 
 // Every Date here is midnight UTC, where days have 24 hours. The dayjs helpers in dates/ would
 // take longer on Hermes than chrono-node does.
@@ -11,9 +11,9 @@ export interface ResolvedDate {
   dayCount: number;
 }
 
+const SUNDAY = 0;
+const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-/** Noon exists on every local date, whatever the daylight saving rule. */
-const REFERENCE_HOUR = 12;
 /** A date without a year that is further ahead has just passed, and may mean an overdue task. */
 const MAX_DAYS_AHEAD_WITHOUT_YEAR = 335;
 const MAX_DAYS_AHEAD = 100 * 365;
@@ -25,21 +25,13 @@ function getDayInMonth(date: Date, monthOffset: number, day: number): Date {
   );
 }
 
-function parseWithChrono(text: string, today: Date): Date | null {
-  const reference = new Date(
-    today.getUTCFullYear(),
-    today.getUTCMonth(),
-    today.getUTCDate(),
-    REFERENCE_HOUR,
-  );
-  // A partial match would read "30 february 2027" as "february 2027".
-  const date = casual
-    .parse(text, reference, { forwardDate: true })
-    .find(result => result.text === text)
-    ?.date();
-  return date
-    ? new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()))
-    : null;
+function addDays(date: Date, dayCount: number): Date {
+  return new Date(date.getTime() + dayCount * MILLISECONDS_PER_DAY);
+}
+
+/** 0 to 6. */
+function countDaysUntil(weekday: number, currentWeekday: number): number {
+  return (weekday - currentWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 /** chrono-node does not read "the 20th". */
@@ -62,11 +54,18 @@ function evaluateExpression(
   today: Date,
 ): Date | null {
   switch (expression.type) {
-    case 'relative': {
-      const date = parseWithChrono(expression.text, today);
-      return (
-        date &&
-        getDayInMonth(date, 0, date.getUTCDate() + expression.extraDayCount)
+    case 'dayOffset': {
+      const weekday = expression.weekday ?? today.getUTCDay();
+      return addDays(
+        today,
+        countDaysUntil(weekday, today.getUTCDay()) + expression.dayCount,
+      );
+    }
+    case 'nextWeek': {
+      const sunday = addDays(today, countDaysUntil(SUNDAY, today.getUTCDay()));
+      return addDays(
+        sunday,
+        expression.weekday === SUNDAY ? DAYS_PER_WEEK : expression.weekday,
       );
     }
     case 'calendar':
@@ -96,7 +95,8 @@ export function resolveDate(
   }
   const dayCount =
     (date.getTime() - todayDate.getTime()) / MILLISECONDS_PER_DAY;
-  const isYearInferred = expression.type === 'calendar' && !expression.hasYear;
+  const isYearInferred =
+    expression.type === 'calendar' && expression.isYearInferred;
   return dayCount >
     (isYearInferred ? MAX_DAYS_AHEAD_WITHOUT_YEAR : MAX_DAYS_AHEAD)
     ? null

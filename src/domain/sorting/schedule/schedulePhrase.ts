@@ -1,16 +1,7 @@
 import type { Weekday } from '../../dates/localDate';
 import type { Bucket } from '../../tasks/task';
 import type { Token } from '../tokens/token';
-
-/** A date as stated, before it is resolved against today's date. */
-export type DateExpression =
-  /** `text` is a canonical phrase for chrono-node: "next friday", "in 3 months". */
-  | { type: 'relative'; text: string; extraDayCount: number }
-  /** `text` is a canonical date for chrono-node: "20 january", "25/1/2027". */
-  | { type: 'calendar'; text: string; hasYear: boolean }
-  | { type: 'dayOfMonth'; day: number; isNextMonth: boolean }
-  /** The last day of the month that `text` names: "today", "next month", "march". */
-  | { type: 'monthEnd'; text: string };
+import type { DateExpression } from './dateExpression';
 
 /** Decides which neighbouring words can show that a phrase is not a schedule. */
 export type PhraseForm =

@@ -1,4 +1,4 @@
-import { createPhraseReader } from './phraseReader';
+import { buildTrie, type TrieNode } from './phraseReader';
 import type { Token } from './token';
 
 /** Returns the index after a match that starts at `index`, or null. Matchers never backtrack. */
@@ -13,10 +13,17 @@ const MAX_REPEAT_COUNT = 6;
 
 /** Matches the longest of `phrases`. */
 export function matchPhrases(phrases: string[]): Matcher {
-  const readPhrase = createPhraseReader([[phrases, true]]);
-  const matcher: Matcher = (tokens, index) =>
-    readPhrase(tokens, index)?.endIndex ?? null;
-  matcher.firstKeys = new Set(phrases.map(phrase => phrase.split(' ', 1)[0]));
+  const root = buildTrie([[phrases, true]]);
+  const matcher: Matcher = (tokens, startIndex) => {
+    let endIndex: number | null = null;
+    let node: TrieNode<boolean> | undefined = root;
+    for (let index = startIndex; node && index < tokens.length; index++) {
+      node = node.children?.get(tokens[index].key);
+      endIndex = node?.value ? index + 1 : endIndex;
+    }
+    return endIndex;
+  };
+  matcher.firstKeys = new Set(root.children?.keys());
   return matcher;
 }
 

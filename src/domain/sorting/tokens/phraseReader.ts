@@ -5,7 +5,7 @@ export type PhraseReader<Value> = (
   index: number,
 ) => ReadResult<Value> | null;
 
-interface TrieNode<Value> {
+export interface TrieNode<Value> {
   /** null unless a phrase ends at this node. */
   value: Value | null;
   children: Map<string, TrieNode<Value>> | null;
@@ -26,14 +26,22 @@ function insertPhrase<Value>(
   node.value = value;
 }
 
-/** The reader returns the value of the longest phrase in `rows` that starts at its index. */
-export function createPhraseReader<Value>(
-  rows: [phrases: string[], value: Value][],
-): PhraseReader<Value> {
+type PhraseRow<Value> = [phrases: string[], value: Value];
+
+/** Each edge of the trie is one word. */
+export function buildTrie<Value>(rows: PhraseRow<Value>[]): TrieNode<Value> {
   const root: TrieNode<Value> = { value: null, children: null };
   for (const [phrases, value] of rows) {
     phrases.forEach(phrase => insertPhrase(root, phrase, value));
   }
+  return root;
+}
+
+/** The reader returns the value of the longest phrase in `rows` that starts at its index. */
+export function createPhraseReader<Value>(
+  rows: PhraseRow<Value>[],
+): PhraseReader<Value> {
+  const root = buildTrie(rows);
   return (tokens, startIndex) => {
     let result: ReadResult<Value> | null = null;
     let node: TrieNode<Value> | undefined = root;

@@ -61,6 +61,15 @@ export function isWord(token: Token | undefined): boolean {
   return token?.kind === 'word';
 }
 
+export function hasOnlyWords(tokens: Token[]): boolean {
+  for (const token of tokens) {
+    if (token.kind !== 'word') {
+      return false;
+    }
+  }
+  return true;
+}
+
 // Arrows to dingbats, and the first UTF-16 code unit of the emoji blocks.
 const EMOJI_START = /^[\u2190-\u2bff\ud83c-\ud83e]/;
 
@@ -100,7 +109,10 @@ export function mergeTokens(
   return {
     kind,
     text: joinTokens(tokens),
-    key: tokens.map(token => token.key).join(' '),
+    key:
+      tokens.length === 1
+        ? tokens[0].key
+        : tokens.map(token => token.key).join(' '),
     hasLeadingSpace: tokens[0].hasLeadingSpace,
     phrase,
   };

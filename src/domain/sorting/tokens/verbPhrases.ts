@@ -35,11 +35,16 @@ const VERBS = new Set([
   ...NOUN_LIKE_VERBS,
 ]);
 
-const VERB_PHRASE_STARTS = new Set(
-  [...VERBS, ...PHRASAL_VERBS, ...VERB_OBJECT_PAIRS].map(
+const TASK_START_WORDS = new Set(
+  [...VERBS, ...PHRASAL_VERBS, ...VERB_OBJECT_PAIRS, ...SHORTAGE_PHRASES].map(
     phrase => phrase.split(' ', 1)[0],
   ),
 );
+
+/** False when neither a verb phrase nor "we're out of" can start with `key`. */
+export function canStartTask(key: string): boolean {
+  return TASK_START_WORDS.has(key);
+}
 
 export function isVerb(key: string): boolean {
   return VERBS.has(key);
@@ -115,7 +120,7 @@ export function readVerbPhrase(
 ): VerbPhrase | null {
   if (
     tokens[index]?.kind !== 'word' ||
-    !VERB_PHRASE_STARTS.has(tokens[index].key)
+    !TASK_START_WORDS.has(tokens[index].key)
   ) {
     return null;
   }

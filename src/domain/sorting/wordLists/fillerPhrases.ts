@@ -20,19 +20,22 @@ export const DISCOURSE_PHRASES = parseWordList(`
 
 /** Removed at the start of a clause. */
 export const OPENING_PHRASES = parseWordList(`
-  a lot to do, all right, alright, another thing, excuse me, get around to, get round to,
-  good morning, hello, hey, hey google, hey siri, i was thinking about, i was thinking of,
-  i'm thinking about, i'm thinking of, lastly, loads to do, lots to do, okay, okay google,
-  so much to do
+  a lot to do, all right, alright, another thing, another thing is, excuse me, first thing is,
+  first things first, get around to, get round to, good morning, hello, hey, hey google, hey siri,
+  i was thinking about, i was thinking of, i'm thinking about, i'm thinking of, last thing is,
+  lastly, loads to do, lots to do, next thing is, okay, okay google, so much to do,
+  the first thing is, the last thing is, the main thing is, the next thing is, the other thing is,
+  the thing is
 `);
 
 /** Removed at the start of a clause only before a verb or another filler phrase: "first aid kit" stays. */
 export const AMBIGUOUS_OPENING_PHRASES = parseWordList(`
   alexa, better, but, cool, cortana, damn, dear, finally, first, first of all, first off, first up,
   firstly, go ahead and, god, going to, gonna, great, hi, hopefully, i, i feel like, i forgot,
-  i know, ideally, just, kind of, last, last thing, like, most importantly, next, next up, now,
-  olly, p.s, plus, possibly, ps, quickly, really, right, second, secondly, shoot, siri, so, sorry,
-  still, sure, third, to, try and, try to, wait, well, yes, yo
+  i know, ideally, jot down, just, kind of, last, last thing, like, make a note, most importantly,
+  next, next up, note down, now, olly, p.s, plus, possibly, ps, quickly, really, right, second,
+  secondly, shoot, siri, so, sorry, still, sure, take a note, third, to, try and, try to, wait,
+  well, yes, yo
 `);
 
 /** Words that lead from one task to the next in dictation. */
@@ -40,13 +43,19 @@ export const LINKING_WORDS = parseWordList(`
   alright, but, but first, finally, lastly, next, now, okay, plus, so
 `);
 
+/** Linking words that are clear before a bare verb too. */
+export const ACTION_LINKING_WORDS = parseWordList(`
+  as well as, but first, finally, lastly, okay, plus
+`);
+
 /** Removed at the end of a clause. */
 export const CLOSING_PHRASES = parseWordList(`
   and stuff, cheers, for me, okay, or something, or whatever, remind it, remind me about it,
   remind me about that, remind me about this, remind me of it, remind me of that, remind me of this,
-  remind me that, remind me this, remind me to do it, remind me to do so, remind me to do that,
-  thank you, thanks, that is all, that should be it, that's about it, that's all,
-  that's all for now, that's everything, that's it, that's it for now, thx, too
+  remind me on time, remind me that, remind me then, remind me this, remind me to do it,
+  remind me to do so, remind me to do that, thank you, thanks, that is all, that should be it,
+  that's about it, that's all, that's all for now, that's everything, that's it, that's it for now,
+  thx, too
 `);
 
 export const INTENT_SUBJECTS = parseWordList(`
@@ -93,19 +102,19 @@ export const REMINDER_PHRASES = parseWordList(`
   could i be reminded, do not forget, do not let me forget, don't forget, don't let me forget,
   don't want to forget, get reminded, give me a heads up, give me a nudge, help me remember,
   help me to remember, i can't forget, i do not want to forget, i don't forget,
-  i don't wanna forget, i don't want to forget, i mustn't forget, i need reminding, inform me,
-  keep me reminded, let me know, make a note that, make a note to, make sure i,
-  make sure i don't forget, make sure i remember, make sure that i, make sure to, make sure you,
-  mustn't forget, never forget, not forget, note that, note to self, notify me, nudge me, ping me,
-  prompt me, remember, remember me, remind about, remind me, remind me again, remind myself,
-  remind to, remind us, reminding me, tell me, warn me
+  i don't wanna forget, i don't want to forget, i mustn't forget, i need reminding, i remember to,
+  i won't forget, inform me, keep me reminded, let me know, make a note that, make a note to,
+  make sure i, make sure i don't forget, make sure i remember, make sure that i, make sure to,
+  make sure you, mustn't forget, never forget, not forget, not to forget, note that, note to self,
+  notify me, nudge me, ping me, prompt me, remember, remember me, remind about, remind me,
+  remind me again, remind myself, remind to, remind us, reminding me, tell me, warn me
 `);
 
 /** These join a reminder to an action. */
 export const ACTION_CONNECTORS = parseWordList(`
-  it's time to, reminding me, saying, so i can, so that, stating, telling me, that, that says,
-  that will, to, to say, when it is time for, when it is time to, when it's time for,
-  when it's time to, when to, which says
+  it's time to, reminding me, saying, so i can, so that, stating, telling me, that, that it is,
+  that it's, that says, that there is, that there's, that will, to, to say, when it is time for,
+  when it is time to, when it's time for, when it's time to, when to, which says
 `);
 
 /** These join a reminder to an event. */
@@ -121,4 +130,10 @@ export const PREAMBLE_SUBJECTS = parseWordList(`
 export const PREAMBLE_QUANTITIES = parseWordList(`
   a bunch of, a couple, a couple of, a few, a few more, a lot of, a million, a ton of, loads of,
   lots of, several, so many, so much, some, the, three, tons of, too many, two
+`);
+
+/** The start of "what I need to do is". */
+export const CLEFT_HEADS = parseWordList(`
+  all, another thing, first thing, last thing, next thing, one thing, the first thing,
+  the last thing, the main thing, the next thing, the only thing, the other thing, what
 `);

@@ -26,30 +26,31 @@ export const ENTRY_NOUNS = parseWordList(`
 
 /** Verbs before "... to my list". */
 export const ADD_VERBS = parseWordList(`
-  add, add in, add on, adding, append, block, block off, block out, create, ensure, enter, i need,
-  i want, i would like, i'd like, include, including, input, insert, jot, jot down, list, log,
-  make a note of, make sure, make sure that, mark, mark down, mention, note, note down, pencil in,
-  place, placing, pop, put, put down, put in, putting, record, save, schedule, set, set up, slot,
-  stick, tack, throw, toss, write, write down, writing
+  add, add in, add on, adding, append, block, block off, block out, can, could, create, ensure,
+  enter, i need, i want, i would like, i'd like, include, including, input, insert, jot, jot down,
+  list, log, make a note of, make sure, make sure that, mark, mark down, mention, note, note down,
+  pencil in, place, placing, pop, put, put down, put in, putting, record, save, schedule, set,
+  set up, slot, stick, tack, throw, toss, write, write down, writing
 `);
 
 /** Verbs that enter an event without naming a calendar: "put dentist appointment at three". */
 export const ADD_EVENT_VERBS = parseWordList(`
-  add, create, enter, mark, mark down, note, pencil in, put, put down, put in, set
+  add, add event, add new event, create, create event, enter, mark, mark down, new event, note,
+  pencil in, put, put down, put in, set
 `);
 
 /** Verbs before "my list with ...". */
 export const UPDATE_VERBS = parseWordList(`
-  amend, edit, mark, open, set, update
+  amend, edit, i need, i want, mark, open, set, update
 `);
 
 /** Words between a task and its destination: "mopping needs to be on my list". */
 export const PASSIVE_LINKS = parseWordList(`
-  added, are, are added, belongs, gets added, gets put, goes, has to be, has to go, included, is,
-  is added, is included, is put, must be, must go, need to be, need to be added, need to be put,
-  need to go, needs adding, needs to be, needs to be added, needs to be put, needs to go, placed,
-  put, should be, should be added, should be put, should go, to be, to be added, to be placed,
-  to be put, to go
+  added, are, are added, be added, be included, be put, belongs, get added, gets added, gets put,
+  goes, has to be, has to go, included, is, is added, is included, is put, must be, must go,
+  need adding, need to be, need to be added, need to be put, need to go, needs adding, needs to be,
+  needs to be added, needs to be put, needs to go, placed, put, should be, should be added,
+  should be put, should go, to be, to be added, to be placed, to be put, to go
 `);
 
 export const DESTINATION_PREPOSITIONS = parseWordList(`
@@ -91,6 +92,6 @@ export const SCHEDULING_VERBS = parseWordList(`
 
 /** These stand for the task in "add it to my list". */
 export const TASK_REFERENCES = parseWordList(`
-  a task, an entry, an event, an item, it, that, the following, them, these, this, this event,
-  this task
+  a note, a task, an entry, an event, an item, it, that, the following, them, these, this,
+  this event, this task
 `);

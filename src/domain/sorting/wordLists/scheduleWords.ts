@@ -131,12 +131,12 @@ export const APPROXIMATIONS = parseWordList(`
 export const NAMED_TIMES = parseWordList(`
   after breakfast, after class, after dinner, after lunch, after school, after work, at bedtime,
   at lunch, at lunchtime, at night, before bed, before breakfast, before dinner, before lunch,
-  before school, before work, first thing, in a bit, in a few hours, in a few minutes, in a while,
+  before school, before work, in a bit, in a few hours, in a few minutes, in a while,
   in the afternoon, in the evening, in the morning, on my way home, on the way home, this week
 `);
 
 /** Words that the readers in schedule/ spell out themselves. */
 export const GRAMMAR_WORDS = parseWordList(`
-  @, an, but, coming, couple, each, end, eod, eom, eow, every, from, half, midday, midnight, noon,
-  quarter, single, today's, tomorrow, tomorrow's, tonight's, until, upcoming, weekly, within
+  @, a, an, but, coming, couple, each, end, eod, eom, eow, every, from, half, midday, midnight,
+  noon, quarter, single, today's, tomorrow, tomorrow's, tonight's, until, upcoming, weekly, within
 `);

@@ -39,29 +39,29 @@ export const AMBIGUOUS_VERBS = parseWordSet(`
   answer, archive, audit, backup, boil, book, burn, call, catch, change, charge, chase, check,
   chill, chop, claim, clean, clear, close, contact, cook, copy, count, cut, deposit, dial, dig,
   dispute, ditch, dm, download, draft, draw, drink, drive, drop, dropoff, edit, email, empty,
-  exchange, exercise, export, facetime, fax, feed, floss, flush, followup, forward, freeze, fry,
-  groom, help, hem, hire, hoover, import, invite, jog, launch, leave, load, look, measure, merge,
-  message, mount, move, msg, nap, nudge, open, order, outline, pack, phone, photocopy, photograph,
-  pick, pickup, ping, plan, play, post, practice, practise, prep, print, pull, purchase, push,
-  raise, recycle, refill, refresh, refund, repair, reply, request, research, reset, return, revamp,
-  review, ring, rinse, rsvp, run, scan, schedule, scoop, scrub, search, secure, select, serve, set,
-  setup, share, shave, ship, show, sign, signup, skype, soak, sort, start, stir, stop, stretch,
-  study, swap, sweep, swim, switch, sync, tackle, talk, test, text, thank, throw, toss, track,
-  transfer, trim, turn, tweak, txt, update, upgrade, upload, use, vacuum, venmo, visit, vote, walk,
-  wash, watch, wear, whatsapp, wipe, wish, workout, wrap
+  exchange, exercise, export, facetime, fax, feed, floss, flush, forward, freeze, fry, groom, help,
+  hem, hire, hoover, import, invite, jog, launch, leave, load, look, measure, merge, message, mount,
+  move, msg, nap, nudge, open, order, outline, pack, phone, photocopy, photograph, pick, pickup,
+  ping, plan, play, post, practice, practise, prep, print, pull, purchase, push, raise, recycle,
+  refill, refresh, refund, repair, reply, request, research, reset, return, revamp, review, ring,
+  rinse, rsvp, run, scan, schedule, scoop, scrub, search, secure, select, serve, set, setup, share,
+  shave, ship, show, sign, skype, soak, sort, start, stir, stop, stretch, study, swap, sweep, swim,
+  switch, sync, tackle, talk, test, text, thank, throw, toss, track, transfer, trim, turn, tweak,
+  txt, update, upgrade, upload, use, vacuum, venmo, visit, vote, walk, wash, watch, wear, whatsapp,
+  wipe, wish, workout, wrap
 `);
 
 /** Nouns more often than verbs, even at the start of a phrase: "water filters". */
 export const NOUN_LIKE_VERBS = parseWordSet(`
   address, air, balance, bin, bleach, bleed, block, blow, break, brush, budget, cash, caulk, chuck,
   clip, code, compost, correct, cover, design, dice, document, drain, dress, drill, dry, dump, dust,
-  dye, edge, estimate, file, film, fit, flip, format, frame, glue, google, grade, grease, grill,
-  grout, hand, harvest, heat, hit, hold, hose, interview, invoice, iron, journal, knit, label, lay,
-  light, list, lock, log, mail, map, mark, mix, monitor, mop, mulch, offer, oil, paint, park, patch,
-  pitch, place, plant, polish, present, press, prime, pump, rake, record, release, rent, report,
-  rest, ride, roast, sand, seal, season, service, shop, shovel, shower, sketch, slice, sow, spray,
-  stack, stain, stamp, steam, store, strip, tape, tie, touch, train, tune, type, view, water, wax,
-  weed, wind, work
+  dye, edge, estimate, file, film, fit, flip, followup, format, frame, glue, google, grade, grease,
+  grill, grout, hand, harvest, heat, hit, hold, hose, interview, invoice, iron, journal, knit,
+  label, lay, light, list, lock, log, mail, map, mark, mix, monitor, mop, mulch, offer, oil, paint,
+  park, patch, pitch, place, plant, polish, present, press, prime, pump, rake, record, release,
+  rent, report, rest, ride, roast, sand, seal, season, service, shop, shovel, shower, signup,
+  sketch, slice, sow, spray, stack, stain, stamp, steam, store, strip, tape, tie, touch, train,
+  tune, type, view, water, wax, weed, wind, work
 `);
 
 /** Pairs whose first word is a verb, whatever it is alone. */
@@ -71,18 +71,18 @@ export const PHRASAL_VERBS = parseWordSet(`
   check that, check whether, check with, clean off, clean out, clean up, clear out, clear up,
   come up, cut back, cut down, deal with, deep clean, dig out, dig up, double check, drive to,
   drop by, drop off, empty out, figure out, fill in, fill out, fill up, find out, finish off,
-  finish up, follow up, get back, get rid, give away, give back, go back, go for, go over,
-  go through, go to, hand in, hand over, hang out, hang up, head to, hook up, hose down, jet wash,
-  lay out, listen to, lock up, log in, log into, look at, look for, look into, look over,
-  look through, look up, map out, meal prep, meet up, meet with, nip to, pack for, pack up,
-  pay back, pay for, pay off, pick out, pick up, plug in, pop into, pop to, power wash, prep for,
-  pressure wash, print off, print out, pump up, put away, put on, put out, put up, reach out,
-  reply to, rsvp for, rsvp to, run to, search for, send back, send off, send out, set up, shop for,
-  sign up, sort out, sort through, speak to, speak with, start on, stock up, stop at, stop by,
-  study for, swing by, switch off, switch on, take back, take down, take out, talk to, talk with,
-  think about, think of, throw away, throw out, tidy up, top up, touch base, track down, try on,
-  turn in, turn off, turn on, type up, wake up, walk to, wash up, wipe down, work on, work out,
-  wrap up, write down, write to, write up
+  finish up, follow up, followup on, followup with, get back, get rid, give away, give back,
+  go back, go for, go over, go through, go to, hand in, hand over, hang out, hang up, head to,
+  hook up, hose down, jet wash, lay out, listen to, lock up, log in, log into, look at, look for,
+  look into, look over, look through, look up, map out, meal prep, meet up, meet with, nip to,
+  pack for, pack up, pay back, pay for, pay off, pick out, pick up, plug in, pop into, pop to,
+  power wash, prep for, pressure wash, print off, print out, pump up, put away, put on, put out,
+  put up, reach out, reply to, rsvp for, rsvp to, run to, search for, send back, send off, send out,
+  set up, shop for, sign up, signup for, sort out, sort through, speak to, speak with, start on,
+  stock up, stop at, stop by, study for, swing by, switch off, switch on, take back, take down,
+  take out, talk to, talk with, think about, think of, throw away, throw out, tidy up, top up,
+  touch base, track down, try on, turn in, turn off, turn on, type up, wake up, walk to, wash up,
+  wipe down, work on, work out, wrap up, write down, write to, write up
 `);
 
 /** A doubtful word with the start of an object that shows it to be a verb. */
@@ -97,12 +97,13 @@ export const VERB_OBJECT_PAIRS = parseWordSet(`
   mail check, mail form, mail letter, mail letters, mail package, mail parcel, mark essays,
   mop bathroom, mop floor, mop floors, mop kitchen, oil chain, paint bathroom, paint bedroom,
   paint ceiling, paint door, paint fence, paint hallway, paint kitchen, paint nails, paint shed,
-  paint wall, paint walls, plant bulbs, plant flowers, plant seeds, plant tomatoes, polish boots,
-  polish shoes, pump tires, pump tyres, rake leaves, record podcast, record video, rent car,
-  report pothole, sand door, seal deck, service bike, service boiler, service car, shovel driveway,
-  shovel snow, strip bed, strip beds, tune guitar, water ferns, water flowers, water garden,
-  water grass, water herbs, water houseplants, water lawn, water plant, water plants, water pots,
-  water roses, water seedlings, water tomatoes, weed garden
+  paint wall, paint walls, plant bulbs, plant flowers, plant garlic, plant herbs, plant potatoes,
+  plant roses, plant seedlings, plant seeds, plant tomatoes, plant tree, plant trees, plant tulips,
+  polish boots, polish shoes, pump tires, pump tyres, rake leaves, record podcast, record video,
+  rent car, report pothole, sand door, seal deck, service bike, service boiler, service car,
+  shovel driveway, shovel snow, strip bed, strip beds, tune guitar, water ferns, water flowers,
+  water garden, water grass, water herbs, water houseplants, water lawn, water plant, water plants,
+  water pots, water roses, water seedlings, water tomatoes, weed garden
 `);
 
 /** A whole task without an object, which never shares the object of the next verb. */
