@@ -1,6 +1,10 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { getTextStyle, type TextVariant } from '../../constants/typography';
+import {
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from '../../constants/typography';
 import { useTheme } from '../../context/ThemeContext';
 import { appTextStyles } from './AppText.styles';
 
@@ -8,12 +12,14 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  maxScale?: number;
 }
 
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
   align,
+  maxScale = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps) {
@@ -24,7 +30,7 @@ export function AppText({
       allowFontScaling={false}
       style={[
         appTextStyles.text,
-        getTextStyle(variant, fontScale),
+        getTextStyle(variant, Math.min(fontScale, maxScale)),
         { color: colors[color], textAlign: align },
         style,
       ]}

@@ -2,6 +2,7 @@ import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMaxHeaderScale } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { ModalLayer } from '../ModalLayer/ModalLayer';
@@ -24,6 +25,7 @@ export function BottomSheet({
   onClose,
   children,
 }: BottomSheetProps) {
+  const maxScale = useMaxHeaderScale();
   const insets = useSafeAreaInsets();
 
   return (
@@ -36,11 +38,21 @@ export function BottomSheet({
       <View style={bottomSheetStyles.header}>
         <View style={bottomSheetStyles.titles}>
           {label ? (
-            <AppText variant="label" color="textSecondary" numberOfLines={1}>
+            <AppText
+              maxScale={maxScale}
+              variant="label"
+              color="textSecondary"
+              numberOfLines={1}
+            >
               {label}
             </AppText>
           ) : null}
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText
+            maxScale={maxScale}
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         </View>

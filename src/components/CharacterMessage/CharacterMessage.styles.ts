@@ -2,11 +2,13 @@ import { StyleSheet } from 'react-native';
 import { RADII } from '../../constants/layout';
 import type { Theme } from '../../constants/theme';
 
-export const createCharacterMessageStyles = ({ colors }: Theme) =>
+export const createCharacterMessageStyles = ({ colors, isLargeText }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
+    row: isLargeText
+      ? { flexDirection: 'column-reverse' }
+      : { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
     bubble: {
-      flex: 1,
+      flex: isLargeText ? undefined : 1,
       gap: 8,
       marginBottom: 6,
       paddingHorizontal: 16,

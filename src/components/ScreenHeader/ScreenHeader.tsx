@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useMaxHeaderScale } from '../../hooks/useIsCompactLayout';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { screenHeaderStyles } from './ScreenHeader.styles';
@@ -29,6 +30,7 @@ export function ScreenHeader({
   navigationButton = 'back',
   trailing,
 }: ScreenHeaderProps) {
+  const maxScale = useMaxHeaderScale();
   const closeScreen = useCloseScreen();
 
   return (
@@ -41,12 +43,22 @@ export function ScreenHeader({
       )}
       <View style={screenHeaderStyles.titles}>
         {label ? (
-          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+          <AppText
+            maxScale={maxScale}
+            variant="label"
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {label}
           </AppText>
         ) : null}
         {title ? (
-          <AppText role="heading" variant="title" color={titleColor}>
+          <AppText
+            maxScale={maxScale}
+            role="heading"
+            variant="title"
+            color={titleColor}
+          >
             {title}
           </AppText>
         ) : null}

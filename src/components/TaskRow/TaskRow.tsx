@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../hooks/useStyles';
 import { AppText } from '../AppText/AppText';
 import { TaskTypeChip } from '../TaskTypeChip/TaskTypeChip';
-import { taskRowStyles } from './TaskRow.styles';
+import { createTaskRowStyles } from './TaskRow.styles';
 
 interface TaskRowProps {
   title: string;
@@ -15,6 +17,7 @@ interface TaskRowProps {
   children?: ReactNode;
 }
 
+/** With large text, the title takes the full width and the controls move below it. */
 export function TaskRow({
   title,
   typeId,
@@ -23,15 +26,19 @@ export function TaskRow({
   trailing,
   children,
 }: TaskRowProps) {
+  const styles = useStyles(createTaskRowStyles);
+  const { isLargeText } = useTheme();
+  const leadingColumn = (
+    <View style={leading ? styles.leading : styles.noLeading}>{leading}</View>
+  );
+
   return (
-    <View style={taskRowStyles.row}>
-      <View style={leading ? taskRowStyles.leading : taskRowStyles.noLeading}>
-        {leading}
-      </View>
-      <View style={taskRowStyles.texts}>
+    <View style={styles.row}>
+      {!isLargeText && leadingColumn}
+      <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {typeId || details ? (
-          <View style={taskRowStyles.details}>
+          <View style={styles.details}>
             {typeId ? <TaskTypeChip typeId={typeId} /> : null}
             {details ? (
               <AppText variant="caption" color="textSecondary">
@@ -42,6 +49,7 @@ export function TaskRow({
         ) : null}
         {children}
       </View>
+      {isLargeText && leadingColumn}
       {trailing}
     </View>
   );

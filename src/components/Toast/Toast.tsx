@@ -1,4 +1,5 @@
 import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { useToast, type ToastContent } from '../../context/ToastContext';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useSlideInStyle } from '../../hooks/useSlideInStyle';
@@ -18,6 +19,7 @@ export function Toast({
   style,
 }: ToastProps) {
   const styles = useStyles(createToastStyles);
+  const { isLargeText } = useTheme();
   const slideInStyle = useSlideInStyle();
   const { hideToast } = useToast();
   const handleUndo = useAsyncHandler(async () => {
@@ -27,7 +29,7 @@ export function Toast({
 
   return (
     <Animated.View style={[styles.toast, style, slideInStyle]}>
-      {charm && <CharmImage charm={charm} size={32} />}
+      {charm && !isLargeText && <CharmImage charm={charm} size={32} />}
       <AppText variant="label" color="onInverseSurface" style={styles.message}>
         {message}
       </AppText>

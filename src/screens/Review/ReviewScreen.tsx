@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { SCREEN_LIST_PROPS } from '../../components/Screen/screenListProps';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { useTheme } from '../../context/ThemeContext';
+import { useToast } from '../../context/ToastContext';
 import { getTitleError } from '../../domain/tasks/taskValidation';
 import { formatCount } from '../../domain/text/text';
 import { useSubmitHandler } from '../../hooks/useAsyncHandler';
@@ -23,6 +24,7 @@ import { ReviewNotices } from './components/ReviewNotices';
 
 export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
   const dispatch = useAppDispatch();
+  const { showToast } = useToast();
   const { isLargeText } = useTheme();
   const proposalIds = useAppSelector(selectProposalIds);
   const hasInvalidTitle = useAppSelector(state =>
@@ -34,6 +36,7 @@ export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
   const handleSave = useSubmitHandler(async () => {
     await dispatch(saveProposals());
     navigation.popTo('Home');
+    showToast({ message: 'Saved. You can let it go for now.' });
   });
 
   return (

@@ -7,7 +7,6 @@ import {
 import { Button } from '../../../components/Button/Button';
 import { TaskRow } from '../../../components/TaskRow/TaskRow';
 import { BUCKET_ICONS } from '../../../constants/bucketIcons';
-import { useTheme } from '../../../context/ThemeContext';
 import { useToast } from '../../../context/ToastContext';
 import type { Bucket, Task } from '../../../domain/tasks/task';
 import {
@@ -25,7 +24,7 @@ const RESTORE_BUCKETS: Bucket[] = ['today', 'later'];
 export function ArchivedTaskRow({ task }: { task: Task }) {
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { isLargeText } = useTheme();
+
   const today = useAppSelector(selectToday);
   const isPlusActive = useAppSelector(selectIsPlusActive);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -64,10 +63,8 @@ export function ArchivedTaskRow({ task }: { task: Task }) {
         title={task.title}
         typeId={task.typeId}
         details={formatTaskDetails(task, today)}
-        trailing={!isLargeText && restoreButton}
-      >
-        {isLargeText && restoreButton}
-      </TaskRow>
+        trailing={restoreButton}
+      />
       {isSheetOpen && (
         <ActionSheet
           title={task.title}
