@@ -17,6 +17,8 @@ async function swipeRight(page, locator) {
       touchPoints: getTouchPoints(offset),
     });
   }
+  // Without a pause, Chromium starts a fling and uses the next tap to stop it.
+  await page.waitForTimeout(200);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
