@@ -8,7 +8,6 @@ import { parseLine } from './lines/parseLine';
 import { splitListItems } from './lines/splitListItems';
 import { parseClause } from './parseClause';
 import type { ParsedItem } from './parsedItem';
-import { extractSchedule } from './schedule/extractSchedule';
 import { rejectDoubtfulPhrases } from './schedule/rejectDoubtfulPhrases';
 import { isDayToken } from './schedule/schedulePhrase';
 import type { Token } from './tokens/token';
@@ -29,7 +28,7 @@ function findOpeningDay(tokens: Token[]): Token | null {
 /** Reads typed, pasted or dictated `text` as tasks. docs/sorting.md describes each step. */
 export function parseCapture(text: string, today: LocalDate): ParsedItem[] {
   const lines = normalizeLines(text).flatMap(splitListItems).map(parseLine);
-  const items: ParsedItem[] = [];
+  const itemsByClause: ParsedItem[][] = [];
   for (const { tokens, labelToken } of applyHeadings(lines)) {
     let sentenceDayToken = labelToken;
     for (const clause of splitClauses(
@@ -38,8 +37,8 @@ export function parseCapture(text: string, today: LocalDate): ParsedItem[] {
       const clauseTokens = rejectDoubtfulPhrases(clause.tokens);
       const dayToken = clause.isCoordinated ? sentenceDayToken : labelToken;
       sentenceDayToken = findOpeningDay(clauseTokens) ?? dayToken;
-      items.push(...parseClause(clauseTokens, dayToken, today));
+      itemsByClause.push(parseClause(clauseTokens, dayToken, today));
     }
   }
-  return items;
+  return itemsByClause.flat();
 }

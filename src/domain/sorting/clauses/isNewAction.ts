@@ -1,5 +1,5 @@
 import { isDayToken } from '../schedule/schedulePhrase';
-import { getKey, getPairKey } from '../tokens/token';
+import { getKey, getPairKey, hasOnlyWords, isWord } from '../tokens/token';
 import {
   canStartObject,
   isStandaloneVerb,
@@ -10,6 +10,7 @@ import { PERSON_NOUNS, SHOP_NOUNS } from '../wordLists/nouns';
 import {
   CLEANING_VERBS,
   CONTACT_VERBS,
+  DELEGATING_VERBS,
   INTRANSITIVE_VERBS,
   LIGHT_VERBS,
   MOTION_VERBS,
@@ -18,7 +19,11 @@ import {
   SHOPPING_VERBS,
 } from '../wordLists/verbs';
 import type { Segment } from './splitSegments';
-import type { SplitContext } from './splitContext';
+import {
+  followsTaskComma,
+  standsBetweenTasks,
+  type SplitContext,
+} from './splitContext';
 
 function isBareVerb({ verbPhrase, body }: Segment): boolean {
   return verbPhrase !== null && verbPhrase.objectIndex === body.length;
@@ -36,35 +41,47 @@ function sharesObject({ previous, segment, following }: SplitContext): boolean {
   if (!last?.verbPhrase || last.boundary === 'sentence') {
     return false;
   }
+  const lastVerb = last.body[0].key;
+  const hasOwnObject =
+    CONTACT_VERBS.has(lastVerb) ||
+    SHOPPING_VERBS.has(lastVerb) ||
+    LIGHT_VERBS.has(lastVerb);
   if (!OPTIONAL_OBJECT_VERBS.has(verb)) {
-    return (
-      last.boundary !== 'comma' || previous.verbPhrase?.confidence !== 'low'
-    );
+    // "print, sign, scan the form", but not "fix bug, deploy, write docs".
+    const opensVerbList =
+      previous.boundary !== 'comma' &&
+      previous.verbPhrase?.confidence !== 'low' &&
+      !hasOwnObject;
+    return last.boundary !== 'comma' || opensVerbList;
   }
   // "sweep and mop the floor", but not "vacuum and call mum".
-  const lastVerb = last.body[0].key;
   return (
     last.boundary === 'and' &&
     last.verbPhrase.hasObject &&
-    (!CLEANING_VERBS.has(verb) || CLEANING_VERBS.has(lastVerb)) &&
-    !CONTACT_VERBS.has(lastVerb) &&
-    !SHOPPING_VERBS.has(lastVerb) &&
-    !LIGHT_VERBS.has(lastVerb)
+    !hasOwnObject &&
+    (!CLEANING_VERBS.has(verb) || CLEANING_VERBS.has(lastVerb))
   );
 }
 
-/** "ask Lee to wash and dry the dishes". */
+/** "learn to read and write Japanese", "ask Lee to water the plants and feed the cat". */
 function continuesInfinitive({
   previous: { body },
   segment,
 }: SplitContext): boolean {
   const verbIndex = body.map(token => token.key).lastIndexOf('to') + 1;
   const infinitive = verbIndex > 0 ? readVerbPhrase(body, verbIndex) : null;
-  return (
-    segment.boundary === 'and' &&
-    infinitive?.objectIndex === body.length &&
-    infinitive.confidence !== 'low'
-  );
+  if (
+    segment.boundary !== 'and' ||
+    infinitive === null ||
+    infinitive.confidence === 'low'
+  ) {
+    return false;
+  }
+  const isDelegated =
+    DELEGATING_VERBS.has(body[0].key) &&
+    segment.separators.length === 1 &&
+    hasOnlyWords(body);
+  return infinitive.objectIndex === body.length || isDelegated;
 }
 
 /** "go to the shop and buy milk", but not "go to the shop and pick up the kids". */
@@ -87,7 +104,9 @@ export function refersToPreviousTask({
   const hasOwnDay = tokens.some(isDayToken);
   return (
     !hasOwnDay &&
-    ((verbPhrase !== null && ['it', 'them'].includes(getKey(body, 1))) ||
+    ((verbPhrase !== null &&
+      (['it', 'them'].includes(getKey(body, 1)) ||
+        (getKey(body, 1) === 'that' && !isWord(body[2])))) ||
       PURPOSE_PHRASES.has(getPairKey(body, 0)))
   );
 }
@@ -120,6 +139,9 @@ export function isNewAction(
   const isShoppingList = SHOPPING_VERBS.has(first.body[0].key);
   if (!verbPhrase.hasObject) {
     return (
+      (verbPhrase.confidence === 'medium'
+        ? followsTaskComma(context)
+        : standsBetweenTasks(context)) ||
       INTRANSITIVE_VERBS.has(verbPhrase.verb) ||
       (isStandaloneVerb(verbPhrase.verb) &&
         !(isShoppingList && verbPhrase.confidence === 'low'))

@@ -7,9 +7,18 @@ import {
   NON_FINAL_WORDS,
   PREPOSITIONS,
 } from '../wordLists/functionWords';
-import { APPOINTMENT_NOUNS, CHORE_NOUNS, MEAL_NOUNS } from '../wordLists/nouns';
+import {
+  APPOINTMENT_NOUNS,
+  CHORE_NOUNS,
+  ERRAND_NOUNS,
+  MEAL_NOUNS,
+} from '../wordLists/nouns';
 import { CHORE_VERBS, CONTACT_VERBS } from '../wordLists/verbs';
-import type { SplitContext } from './splitContext';
+import {
+  followsTaskComma,
+  standsBetweenTasks,
+  type SplitContext,
+} from './splitContext';
 import type { Segment } from './splitSegments';
 
 const LIST_PREPOSITIONS = new Set(['about', 'for', 'with']);
@@ -58,31 +67,46 @@ function hasOpenList({ first, previous }: SplitContext): boolean {
   );
 }
 
+function hasSeparator({ separators }: Segment, key: string): boolean {
+  return separators.some(token => token.key === key);
+}
+
 /** "call mum, laundry" names two tasks, and "do laundry, dishes" one. */
-function isTaskAfterList({ first, previous, segment }: SplitContext): boolean {
+function isUnlikelyObject(context: SplitContext, noun: string): boolean {
+  const { first, segment } = context;
   const verb = first.body[0].key;
+  if (CHORE_NOUNS.has(noun)) {
+    return !CHORE_VERBS.has(verb);
+  }
+  if (APPOINTMENT_NOUNS.has(noun) || ERRAND_NOUNS.has(noun)) {
+    return hasSchedule(segment) || !CONTACT_VERBS.has(verb);
+  }
+  return hasListPreposition(segment) && followsTaskComma(context);
+}
+
+/** Decides for a noun phrase that could also be one more object of the clause. */
+function isTaskAfterList(context: SplitContext): boolean {
+  const { first, previous, segment } = context;
   const noun = getHeadNoun(segment);
-  if (
-    segment.boundary === 'and' &&
-    !segment.separators.some(({ key }) => key === ',')
-  ) {
+  if (segment.boundary === 'and' && !hasSeparator(segment, ',')) {
     return (
       APPOINTMENT_NOUNS.has(noun) &&
       hasSchedule(segment) &&
-      !CONTACT_VERBS.has(verb)
+      !CONTACT_VERBS.has(first.body[0].key)
     );
   }
   const isNextInSequence =
-    segment.separators.some(({ key }) => key === 'then') ||
+    hasSeparator(segment, 'then') ||
     isDayToken(previous.tokens[previous.tokens.length - 1]);
-  return (
+  if (
     segment.tokens.some(isTimeToken) ||
-    (first.verbPhrase === null && hasListPreposition(segment)) ||
-    (isNextInSequence && (isTaskNoun(noun) || MEAL_NOUNS.has(noun))) ||
-    (!DETERMINERS.has(segment.body[0].key) &&
-      ((CHORE_NOUNS.has(noun) && !CHORE_VERBS.has(verb)) ||
-        (APPOINTMENT_NOUNS.has(noun) &&
-          (hasSchedule(segment) || !CONTACT_VERBS.has(verb)))))
+    (isNextInSequence && (isTaskNoun(noun) || MEAL_NOUNS.has(noun)))
+  ) {
+    return true;
+  }
+  return (
+    !DETERMINERS.has(segment.body[0].key) &&
+    (isUnlikelyObject(context, noun) || standsBetweenTasks(context))
   );
 }
 

@@ -48,9 +48,8 @@ const NON_VERB_ENDING = /(ing|ly|ed|[^s]s|[^a-z])$/;
 const DEFINITE_DETERMINERS = new Set(['the', 'my', 'our']);
 
 function getBoundary(separators: Token[]): Boundary {
-  const match = BOUNDARIES.find(({ key }) =>
-    separators.some(token => token.key === key),
-  );
+  const keys = separators.map(token => token.key);
+  const match = BOUNDARIES.find(({ key }) => keys.includes(key));
   return match?.boundary ?? 'sentence';
 }
 

@@ -29,6 +29,7 @@ import {
 } from '../wordLists/nouns';
 import {
   CAUSATIVE_VERBS,
+  CONTACT_VERBS,
   INTRANSITIVE_VERBS,
   PERCEPTION_VERBS,
   PHRASAL_VERBS,
@@ -102,11 +103,13 @@ function isClearVerbPhrase(
   const object = tokens[phrase.objectIndex];
   const canBeCompound =
     includesNoun(COMPOUND_HEADS, object.key) && !isCapitalized(object.text);
+  // "email sarah call john".
+  const followsName = CONTACT_VERBS.has(getKey(tokens, index - 2));
   return phrase.confidence === 'high'
     ? !canBeCompound || isTypicalEnding(previous)
     : phrase.confidence === 'medium' &&
         !canBeCompound &&
-        isTypicalEnding(previous);
+        (isTypicalEnding(previous) || followsName);
 }
 
 /** True for the schedule phrase in "print tomorrow's" and "book 30 minute", which a noun must follow. */

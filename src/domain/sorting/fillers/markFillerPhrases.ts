@@ -121,7 +121,9 @@ export function markFillerPhrases(tokens: Token[]): Token[] {
     if (isClauseStart || startsMidClauseOpening(tokens, index, markedTokens)) {
       const opening = readOpening(tokens, index);
       opening.tokens.forEach(token => markedTokens.push(token));
-      expectsDestination = expectsDestination || opening.expectsDestination;
+      expectsDestination ||= opening.tokens.some(
+        token => token.kind === 'request',
+      );
       index = opening.endIndex;
     }
     const phrase = readInnerPhrase(tokens, index, expectsDestination);

@@ -36,8 +36,6 @@ import {
 export interface Opening {
   tokens: Token[];
   endIndex: number;
-  /** True after the "add" of "add milk to my list". */
-  expectsDestination: boolean;
 }
 
 interface OpeningRule {
@@ -47,11 +45,6 @@ interface OpeningRule {
   allowsConnector?: boolean;
 }
 
-const ADD_TO_LIST_RULE: OpeningRule = {
-  matcher: matchAddToListVerb,
-  kind: 'request',
-  allowsConnector: false,
-};
 const AMBIGUOUS_RULE: OpeningRule = {
   matcher: matchPhrases(AMBIGUOUS_OPENING_PHRASES),
   kind: 'filler',
@@ -78,7 +71,7 @@ const CLEAR_RULES: OpeningRule[] = [
     allowsConnector: true,
   },
   { matcher: matchDestination, kind: 'destination', allowsConnector: true },
-  ADD_TO_LIST_RULE,
+  { matcher: matchAddToListVerb, kind: 'request', allowsConnector: false },
   { matcher: matchIntent, kind: 'intent', allowsConnector: false },
   { matcher: matchAddEventVerb, kind: 'request', allowsConnector: false },
 ];
@@ -149,7 +142,6 @@ export function readOpening(tokens: Token[], startIndex: number): Opening {
   const markedTokens: Token[] = [];
   let index = startIndex;
   let allowsConnector = false;
-  let expectsDestination = false;
   // Ambiguous phrases after this point are filler only if an action follows them.
   let confirmed = { tokenCount: 0, endIndex: startIndex };
 
@@ -172,7 +164,6 @@ export function readOpening(tokens: Token[], startIndex: number): Opening {
     );
     index = match.endIndex;
     allowsConnector = rule.allowsConnector ?? allowsConnector;
-    expectsDestination = expectsDestination || rule === ADD_TO_LIST_RULE;
     if (rule !== AMBIGUOUS_RULE) {
       confirmed = { tokenCount: markedTokens.length, endIndex: index };
     }
@@ -189,6 +180,5 @@ export function readOpening(tokens: Token[], startIndex: number): Opening {
           .slice(0, confirmed.tokenCount)
           .concat(tokens.slice(confirmed.endIndex, index)),
     endIndex: index,
-    expectsDestination,
   };
 }

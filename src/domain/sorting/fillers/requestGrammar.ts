@@ -34,6 +34,8 @@ import { matchDestination, matchListName } from './destinationGrammar';
 
 /** How many words can stand before a noun: "a follow-up dentist appointment". */
 const MAX_MODIFIER_COUNT = 3;
+/** How many tokens can stand between "add" and the day or time of an event. */
+const MAX_EVENT_LENGTH = 12;
 
 function isModifier(token: Token): boolean {
   return (
@@ -85,8 +87,8 @@ export const matchReminderRequest: Matcher = matchFirst(
     ),
   ),
   matchSequence(
-    matchPhrases(['mark', 'save', 'set']),
-    matchLookahead(matchSequence(matchSchedule, matchPhrases(['as']))),
+    matchPhrases(['block off', 'block out', 'mark', 'save', 'set']),
+    matchLookahead(matchSequence(matchSchedule, matchPhrases(['as', 'for']))),
   ),
   matchSequence(
     matchPhrases(UPDATE_VERBS),
@@ -109,12 +111,17 @@ export const matchAddEventVerb: Matcher = matchSequence(
   matchPhrases(ADD_EVENT_VERBS),
   matchNegativeLookahead(matchPhrases(['up', 'off', 'out'])),
   matchLookahead(
+    matchWithin(MAX_EVENT_LENGTH, token => token.key !== '.', matchSchedule),
+  ),
+  matchLookahead(
     matchWithin(
       MAX_MODIFIER_COUNT,
       isModifier,
       matchFirst(
         matchSequence(
-          matchToken(({ key }) => APPOINTMENT_NOUNS.has(key)),
+          matchToken(
+            ({ key }) => APPOINTMENT_NOUNS.has(key) || key === 'night',
+          ),
           matchFirst(matchSchedule, matchPhrases(['with', 'at'])),
         ),
         matchPhrases([

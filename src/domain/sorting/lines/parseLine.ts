@@ -1,14 +1,21 @@
 import { collapseWhitespace } from '../../text/text';
+import { readOpening } from '../fillers/readOpening';
 import { markSchedulePhrases } from '../schedule/markSchedulePhrases';
-import { isDayToken } from '../schedule/schedulePhrase';
+import {
+  isDayToken,
+  isTimeToken,
+  type SchedulePhrase,
+} from '../schedule/schedulePhrase';
 import {
   matchFirst,
+  matchLookahead,
   matchOptional,
   matchPhrases,
   matchSequence,
   matchToken,
 } from '../tokens/matchers';
-import { getKey, mergeTokens, type Token } from '../tokens/token';
+import { createPhraseReader } from '../tokens/phraseReader';
+import { getKey, isWord, mergeTokens, type Token } from '../tokens/token';
 import { tokenize } from '../tokens/tokenize';
 import { LATER_LABELS, LIST_LABELS, TOPIC_LABELS } from '../wordLists/labels';
 
@@ -26,31 +33,39 @@ const LABEL_LEVEL = 7;
 const LABEL_ENDINGS = [':', '-', ''];
 
 const MARKDOWN_HEADING = /^(#{1,6}) (.*)$/;
+const WHOLE_LINE_EMPHASIS = /^[*_=]+ ?([^*_=]+)[*_=]+$/;
 const MARKDOWN_BOLD = /\*\*([^* ][^*]*)\*\*/g;
 
 function isLabelToken(token: Token): boolean {
   return isDayToken(token) || token.phrase?.type === 'recurrence';
 }
 
+/** These name a day only as a label. */
+const readDayLabel = createPhraseReader<SchedulePhrase>([
+  [LATER_LABELS, { type: 'bucket', bucket: 'later', form: 'standalone' }],
+  [['weekend'], { type: 'weekend', form: 'standalone' }],
+]);
+
 const matchListLabel = matchPhrases(LIST_LABELS);
 const matchTopicLabel = matchPhrases(TOPIC_LABELS);
-const matchLaterLabel = matchPhrases(LATER_LABELS);
 const matchDay = matchToken(isLabelToken);
 
-/** "To do", "To do tomorrow", "Tomorrow" or "Tomorrow's tasks". */
+/** "To do", "To do tomorrow", "Plan for tomorrow:", "Tomorrow (Thu)" or "Tomorrow's tasks". */
 const matchLabel = matchFirst(
-  matchLaterLabel,
+  matchPhrases([...LATER_LABELS, 'weekend']),
   matchSequence(matchListLabel, matchOptional(matchDay)),
-  matchSequence(matchDay, matchOptional(matchListLabel)),
+  matchSequence(
+    matchPhrases(['jobs', 'plan', 'plans', 'stuff', 'things']),
+    matchDay,
+    matchLookahead(matchPhrases([':'])),
+  ),
+  matchSequence(matchDay, matchOptional(matchFirst(matchListLabel, matchDay))),
 );
 
 function findLabelToken(label: Token[]): Token | null {
-  return matchLaterLabel(label, 0) === label.length
-    ? mergeTokens(label, 'schedule', {
-        type: 'bucket',
-        bucket: 'later',
-        form: 'standalone',
-      })
+  const dayLabel = readDayLabel(label, 0);
+  return dayLabel?.endIndex === label.length
+    ? mergeTokens(label, 'schedule', dayLabel.value)
     : label.find(isLabelToken) ?? null;
 }
 
@@ -62,17 +77,32 @@ function isTopicLabel(line: string, tokens: Token[]): boolean {
     : topicLength === tokens.length - 1 && tokens[topicLength].key === ':';
 }
 
-function readTokens(text: string): Token[] {
-  const plainText = text.includes('**')
-    ? collapseWhitespace(text.replace(MARKDOWN_BOLD, '$1'))
+function removeEmphasis(text: string): string {
+  return text.includes('*') || text[0] === '_' || text[0] === '='
+    ? collapseWhitespace(
+        text.replace(MARKDOWN_BOLD, '$1').replace(WHOLE_LINE_EMPHASIS, '$1'),
+      )
     : text;
-  return markSchedulePhrases(tokenize(plainText));
+}
+
+/** "Tomorrow I need to:". */
+function isOpeningLabel(tokens: Token[]): boolean {
+  if (getKey(tokens, tokens.length - 1) !== ':') {
+    return false;
+  }
+  const opening = readOpening(tokens, 0);
+  return (
+    opening.endIndex >= tokens.length - 1 &&
+    !opening.tokens.some(token => isWord(token) || isTimeToken(token))
+  );
 }
 
 /** Separates a heading or a leading label from the tasks on `line`. */
 export function parseLine(line: string): ParsedLine {
   const heading = line[0] === '#' ? MARKDOWN_HEADING.exec(line) : null;
-  const tokens = readTokens(heading ? heading[2] : line);
+  const tokens = markSchedulePhrases(
+    tokenize(removeEmphasis(heading ? heading[2] : line)),
+  );
   if (heading) {
     return {
       headingLevel: heading[1].length,
@@ -81,7 +111,9 @@ export function parseLine(line: string): ParsedLine {
     };
   }
 
-  const labelLength = matchLabel(tokens, 0);
+  const labelLength = isOpeningLabel(tokens)
+    ? tokens.length - 1
+    : matchLabel(tokens, 0);
   if (
     labelLength !== null &&
     LABEL_ENDINGS.includes(getKey(tokens, labelLength))

@@ -9,6 +9,7 @@ const MARKER_PATTERNS = {
   checkbox: /\[[ x✓]?\]|\( ?\)/,
   // Not the start of "1.5 kg" or "3:30".
   number: /\d{1,3}[.)](?!\d)|\(\d{1,3}\)|\d{1,2}(?::| -) (?!\d)/,
+  fullWidthNumber: /[\d０-９]{1,3}[．）、]|[①-⑳]/,
   hashNumber: /#\d\d?[.:]? /,
   // Microsoft Word pastes its bullets as the letter o or as private-use characters.
   wordBullet: /o (?=[a-z])(?!ring)|[\uf0a7\uf0b7]/,

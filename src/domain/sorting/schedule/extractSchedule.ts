@@ -21,13 +21,15 @@ export interface ScheduleExtraction {
   titleTokens: Token[];
 }
 
-/** What the phrases of a clause state. The three buckets are in order of precedence. */
+/** What the phrases of a clause state. The buckets are in order of precedence. */
 interface Fields extends Partial<Omit<Schedule, 'statedBucket'>> {
   /** From "today" or "tomorrow". */
   dayBucket?: Bucket;
   /** From "later" or "this weekend". */
   periodBucket?: Bucket;
   deadlineBucket?: Bucket;
+  /** From "in 40 minutes". */
+  offsetBucket?: Bucket;
 }
 
 /** A task that is due within this many days belongs in Today. */
@@ -112,10 +114,6 @@ function getNewFields(
   }
 }
 
-function isSameDayOffset({ phrase }: Token): boolean {
-  return phrase?.type === 'time' && phrase.isToday;
-}
-
 /** Moves the schedule phrases of a clause into fields. A second phrase for a field stays in the title. */
 export function extractSchedule(
   tokens: Token[],
@@ -123,23 +121,26 @@ export function extractSchedule(
 ): ScheduleExtraction {
   const fields: Fields = {};
   const titleTokens: Token[] = [];
-  tokens.forEach((token, index) => {
-    const newFields =
-      token.phrase && getNewFields(tokens, index, fields, today);
+  for (let index = 0; index < tokens.length; index++) {
+    const { phrase } = tokens[index];
+    const newFields = phrase && getNewFields(tokens, index, fields, today);
     if (newFields) {
       Object.assign(fields, newFields);
     } else {
-      titleTokens.push(token);
+      titleTokens.push(tokens[index]);
     }
-  });
-  const offsetBucket = tokens.some(isSameDayOffset) ? 'today' : null;
+    if (phrase?.type === 'time' && phrase.isToday) {
+      fields.offsetBucket = 'today';
+    }
+  }
   return {
     schedule: {
       statedBucket:
         fields.dayBucket ??
         fields.periodBucket ??
         fields.deadlineBucket ??
-        offsetBucket,
+        fields.offsetBucket ??
+        null,
       deadline: fields.deadline ?? null,
       remainingMinutes: fields.remainingMinutes ?? null,
       weekdays: fields.weekdays ?? null,

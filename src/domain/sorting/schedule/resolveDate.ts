@@ -14,8 +14,8 @@ export interface ResolvedDate {
 const SUNDAY = 0;
 const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-/** A date without a year that is further ahead has just passed, and may mean an overdue task. */
-const MAX_DAYS_AHEAD_WITHOUT_YEAR = 335;
+/** A date without a year that is further ahead passed in the last week, and may mean an overdue task. */
+const MAX_DAYS_AHEAD_WITHOUT_YEAR = 357;
 const MAX_DAYS_AHEAD = 100 * 365;
 
 /** `monthOffset` counts from the month of `date`. Day 0 is the last day of the month before. */

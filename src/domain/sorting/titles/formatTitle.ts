@@ -1,4 +1,9 @@
-import { isSeparator, joinTokens, type Token } from '../tokens/token';
+import {
+  hasOnlyWords,
+  isSeparator,
+  joinTokens,
+  type Token,
+} from '../tokens/token';
 
 /** URLs, email addresses and names such as "iPhone" keep their first letter. */
 const CASE_SENSITIVE_START = /^(https?:|www\.|[a-z][A-Z][a-z]|[^ @]+@)/;
@@ -9,8 +14,8 @@ export function capitalizeTitle(title: string): string {
     : title.charAt(0).toUpperCase() + title.slice(1);
 }
 
-/** Joins `tokens` without the separators that an extracted phrase left at an end or doubled. */
-export function formatTitle(tokens: Token[]): string {
+/** Removes the separators that an extracted phrase left at an end or doubled. */
+function removeStraySeparators(tokens: Token[]): Token[] {
   const keptTokens: Token[] = [];
   for (const token of tokens) {
     const isRedundant =
@@ -28,5 +33,11 @@ export function formatTitle(tokens: Token[]): string {
   ) {
     keptTokens.pop();
   }
-  return capitalizeTitle(joinTokens(keptTokens));
+  return keptTokens;
+}
+
+export function formatTitle(tokens: Token[]): string {
+  return capitalizeTitle(
+    joinTokens(hasOnlyWords(tokens) ? tokens : removeStraySeparators(tokens)),
+  );
 }

@@ -4,8 +4,8 @@ import type { Token } from './token';
 /** Returns the index after a match that starts at `index`, or null. Matchers never backtrack. */
 export interface Matcher {
   (tokens: Token[], index: number): number | null;
-  /** The keys that a match can start with, where they are known. Most words fail on this alone. */
-  firstKeys?: ReadonlySet<string>;
+  /** The keys that a match can start with, where they are known. `matchFirst` indexes by them. */
+  firstKeys?: string[];
 }
 
 /** Bounds every repetition, so that matching at each index of a line takes linear time. */
@@ -23,7 +23,7 @@ export function matchPhrases(phrases: string[]): Matcher {
     }
     return endIndex;
   };
-  matcher.firstKeys = new Set(root.children?.keys());
+  matcher.firstKeys = [...(root.children?.keys() ?? [])];
   return matcher;
 }
 
@@ -43,30 +43,30 @@ export function matchSequence(...matchers: Matcher[]): Matcher {
   return sequence;
 }
 
-/** Returns undefined unless the first keys of all `matchers` are known. */
-function collectFirstKeys(
-  matchers: Matcher[],
-): ReadonlySet<string> | undefined {
-  return matchers.every(matcher => matcher.firstKeys)
-    ? new Set(matchers.flatMap(matcher => [...(matcher.firstKeys ?? [])]))
-    : undefined;
+function chainAlternatives(first: Matcher, second: Matcher): Matcher {
+  return (tokens, index) => first(tokens, index) ?? second(tokens, index);
 }
 
 /** Matches as the first of `matchers` that succeeds. */
 export function matchFirst(...matchers: Matcher[]): Matcher {
-  const matchAlternatives = matchers.reduceRight(
-    (matchRest, matcher) => (tokens, index) =>
-      matcher(tokens, index) ?? matchRest(tokens, index),
-  );
-  const firstKeys = collectFirstKeys(matchers);
-  if (firstKeys === undefined) {
-    return matchAlternatives;
+  if (!matchers.every(matcher => matcher.firstKeys)) {
+    return matchers.reduce(chainAlternatives);
+  }
+  const matchersByKey = new Map<string, Matcher>();
+  for (const alternative of matchers) {
+    alternative.firstKeys?.forEach(key => {
+      const earlier = matchersByKey.get(key);
+      matchersByKey.set(
+        key,
+        earlier ? chainAlternatives(earlier, alternative) : alternative,
+      );
+    });
   }
   const matcher: Matcher = (tokens, index) =>
-    index < tokens.length && firstKeys.has(tokens[index].key)
-      ? matchAlternatives(tokens, index)
+    index < tokens.length
+      ? matchersByKey.get(tokens[index].key)?.(tokens, index) ?? null
       : null;
-  matcher.firstKeys = firstKeys;
+  matcher.firstKeys = [...matchersByKey.keys()];
   return matcher;
 }
 

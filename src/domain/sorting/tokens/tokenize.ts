@@ -17,6 +17,7 @@ const TOKEN_PATTERNS = {
   singleQuotation: /'[^']{1,200}'(?!\w)/,
   codeSpan: /`[^`]{1,200}`/,
   url: /(?:https?:\/\/|www\.)\S*[^\s.,;:!?]/,
+  urlWithoutScheme: /[\w.-]{1,60}\.[a-z]{2,6}\/\S*[^\s.,;:!?]/,
   emoticon: /[:;]-?[()](?!\S)/,
   punctuation: /[,;:.!?…—•、。，；：！？،।]/,
   // A word continues over "1,250", "3:30" and the period in "example.com".
@@ -34,7 +35,7 @@ const PUNCTUATION_BY_KEY = {
   '.': ['.', ';', '!', '?', '…', '。', '；', '！', '？', '।', '•', '·', '|'],
   ',': [',', '、', '，', '،'],
   ':': [':', '：'],
-  '-': ['-', '--', '–', '—', '/', '*', '->', '=>', '→'],
+  '-': ['-', '--', '---', '–', '—', '/', '*', '->', '=>', '→'],
 };
 
 const CONJUNCTIONS_BY_KEY = {

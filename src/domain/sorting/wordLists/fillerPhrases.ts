@@ -31,11 +31,11 @@ export const OPENING_PHRASES = parseWordList(`
 /** Removed at the start of a clause only before a verb or another filler phrase: "first aid kit" stays. */
 export const AMBIGUOUS_OPENING_PHRASES = parseWordList(`
   alexa, better, but, cool, cortana, damn, dear, finally, first, first of all, first off, first up,
-  firstly, go ahead and, god, going to, gonna, great, hi, hopefully, i, i feel like, i forgot,
-  i know, ideally, jot down, just, kind of, last, last thing, like, make a note, most importantly,
-  next, next up, note down, now, olly, p.s, plus, possibly, ps, quickly, really, right, second,
-  secondly, shoot, siri, so, sorry, still, sure, take a note, third, to, try and, try to, wait,
-  well, yes, yo
+  firstly, go ahead and, god, going to, gonna, great, hi, hopefully, i, i can, i feel like,
+  i forgot, i know, ideally, jot down, just, kind of, last, last thing, like, make a note,
+  most importantly, next, next up, note down, now, olly, p.s, plus, possibly, ps, quickly, really,
+  right, second, secondly, shoot, siri, so, sorry, still, sure, take a note, third, to, try and,
+  try to, wait, well, yes, yo
 `);
 
 /** Words that lead from one task to the next in dictation. */
@@ -50,7 +50,8 @@ export const ACTION_LINKING_WORDS = parseWordList(`
 
 /** Removed at the end of a clause. */
 export const CLOSING_PHRASES = parseWordList(`
-  and stuff, cheers, for me, okay, or something, or whatever, remind it, remind me about it,
+  and stuff, cheers, for me, note that down, okay, or something, or whatever, please add it,
+  please add that, please mark it, please note it, remind it, remind me about it,
   remind me about that, remind me about this, remind me of it, remind me of that, remind me of this,
   remind me on time, remind me that, remind me then, remind me this, remind me to do it,
   remind me to do so, remind me to do that, thank you, thanks, that is all, that should be it,
@@ -76,10 +77,10 @@ export const MODALS = parseWordList(`
 /** These state an intent only after a subject. */
 export const SUBJECT_MODALS = parseWordList(`
   been meaning to, better, could, forgot to, going to, gonna, had better, have been meaning to,
-  hope to, hoping to, intend to, keep forgetting to, keep meaning to, like to, like you to,
-  love to, meant to, might, need you to, needed to, plan to, planning to, promised to, said i'd,
-  supposed to, want you to, wanted to, was going to, was supposed to, will, would like to,
-  would like you to, would love to
+  hope to, hoping to, intend to, keep forgetting to, keep meaning to, like to, like you to, love to,
+  meant to, might, need you to, needed to, plan to, planning to, promised to, said i'd, supposed to,
+  want you to, wanted to, was going to, was supposed to, will, would like to, would like you to,
+  would love to
 `);
 
 /** After a subject, these introduce a thing or an event: "I need a haircut". */
@@ -90,7 +91,7 @@ export const POSSESSION_VERBS = parseWordList(`
 export const QUESTION_OPENERS = parseWordList(`
   are you able to, can u, can you, could u, could you, do me a favor and, do me a favour and,
   do you mind, do you think you could, help me, help me to, how about, i was wondering if you could,
-  i'd appreciate it if you could, i'll, is it possible to, it would be good to,
+  i'd appreciate it if you could, i'll, i've to, is it possible to, it would be good to,
   it would be great if you could, it would be nice to, it'd be good to, it'd be nice to,
   it's time to, let me, let's, we'll, will you, would you, would you be able to, would you mind,
   you need to, you should

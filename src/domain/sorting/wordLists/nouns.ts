@@ -40,8 +40,9 @@ export const CHORE_NOUNS = parseWordSet(`
 /** Nouns that name a whole appointment. */
 export const APPOINTMENT_NOUNS = parseWordSet(`
   anniversary, appointment, appt, birthday, checkup, class, concert, conference, dentist, doctor,
-  event, exam, haircut, interview, lesson, meeting, optician, party, physio, practice, rehearsal,
-  reservation, session, standup, therapy, vet, wedding
+  event, exam, funeral, graduation, haircut, interview, lesson, meeting, optician, party, physio,
+  practice, recital, rehearsal, reservation, reunion, seminar, session, standup, therapy, vet,
+  webinar, wedding, workshop
 `);
 
 /** Nouns that usually end a compound, so a verb before them is a modifier: "client call notes". */
@@ -77,12 +78,12 @@ export const COMPOUND_NOUNS = parseWordSet(`
   plastic wrap, play date, pork chop, post box, post office, practice exam, practice test,
   print cartridge, pull request, repair kit, repair shop, research paper, return address,
   return flight, return label, return ticket, ring binder, school drop, school pick, school pickup,
-  school play, school run, service charge, sick pay, start date, study group, study guide, swim bag,
-  swim class, swim goggles, swim kit, swim lesson, swim meet, swim suit, tax refund, tax return,
-  test drive, test kit, test result, test strip, text book, text message, track meet, video call,
-  voice message, wash bag, wash cloth, watch battery, watch strap, water bill, water bottle,
-  water filter, water heater, water meter, wedding ring, wish list, work call, work email,
-  work phone
+  school play, school run, service charge, sick pay, sleep mask, sleep study, sleep tracker,
+  start date, study group, study guide, swim bag, swim class, swim goggles, swim kit, swim lesson,
+  swim meet, swim suit, tax refund, tax return, test drive, test kit, test result, test strip,
+  text book, text message, track meet, video call, voice message, wash bag, wash cloth,
+  watch battery, watch strap, water bill, water bottle, water filter, water heater, water meter,
+  wedding ring, wish list, work call, work email, work phone
 `);
 
 /** Pairs that name one thing, and are never split. */
@@ -102,4 +103,9 @@ export const SHOP_NOUNS = parseWordSet(`
 
 export const MEAL_NOUNS = parseWordSet(
   `breakfast, brunch, dinner, lunch, supper`,
+);
+
+/** Places that name a whole errand. */
+export const ERRAND_NOUNS = parseWordSet(
+  `bank, chemist, dmv, library, pharmacy, supermarket`,
 );

@@ -46,11 +46,12 @@ export const UPDATE_VERBS = parseWordList(`
 
 /** Words between a task and its destination: "mopping needs to be on my list". */
 export const PASSIVE_LINKS = parseWordList(`
-  added, are, are added, be added, be included, be put, belongs, get added, gets added, gets put,
-  goes, has to be, has to go, included, is, is added, is included, is put, must be, must go,
-  need adding, need to be, need to be added, need to be put, need to go, needs adding, needs to be,
-  needs to be added, needs to be put, needs to go, placed, put, should be, should be added,
-  should be put, should go, to be, to be added, to be placed, to be put, to go
+  added, are, are added, as a chore, as a reminder, as a task, as an event, as an item, be added,
+  be included, be put, belongs, get added, gets added, gets put, goes, has to be, has to go,
+  included, is, is added, is included, is put, must be, must go, need adding, need to be,
+  need to be added, need to be put, need to go, needs adding, needs to be, needs to be added,
+  needs to be put, needs to go, placed, put, should be, should be added, should be put, should go,
+  to be, to be added, to be placed, to be put, to go
 `);
 
 export const DESTINATION_PREPOSITIONS = parseWordList(`
@@ -60,10 +61,10 @@ export const DESTINATION_PREPOSITIONS = parseWordList(`
 
 /** Names of the user's own list, whatever comes before them: "my spring to do list". */
 export const TASK_LIST_NOUNS = parseWordList(`
-  calendar, calendar app, calendar events, chore list, chores, chores list, do list, errand list,
-  errands, errands list, reminder list, reminders, reminders list, task list, tasks, tasks list,
-  things to do, things to do list, to do, to do list, to do's, to dos, to list, todo, todo list,
-  to-do-list, todolist, todos
+  calendar, calendar app, calendar events, chore list, chores, chores list, errand list, errands,
+  errands list, reminder list, reminders, reminders list, task list, tasks, tasks list,
+  things to do, things to do list, to do, to do list, to do's, to dos, to list, to-do-list, todo,
+  todo list, todolist, todos
 `);
 
 /** These name another list after a modifier: "the guest list". */
@@ -73,7 +74,7 @@ export const GENERIC_LIST_NOUNS = parseWordList(`
 
 /** These are the user's own list only after "my": "the agenda" belongs to a meeting. */
 export const OWN_LIST_NAMES = parseWordList(`
-  my agenda, my events, my itinerary, my plans, my schedule
+  my agenda, my do list, my events, my itinerary, my plans, my schedule
 `);
 
 /** Words after "list of". */
@@ -87,11 +88,12 @@ export const LIST_CONTENT_WORDS = parseWordList(`
 
 /** These stay in the title, and make "for Friday" the day of the task. */
 export const SCHEDULING_VERBS = parseWordList(`
-  schedule, set up a meeting, set up an appointment, set up an event, set up meeting
+  arrange a meeting, book a meeting, schedule, set up a call, set up a meeting,
+  set up an appointment, set up an event, set up meeting
 `);
 
 /** These stand for the task in "add it to my list". */
 export const TASK_REFERENCES = parseWordList(`
-  a note, a task, an entry, an event, an item, it, that, the following, them, these, this,
-  this event, this task
+  a note, a task, an entry, an event, an item, event, it, item, task, that, the following, them,
+  these, this, this event, this task
 `);

@@ -2,8 +2,8 @@ import { parseWordSet } from './parseWordList';
 
 /** A day after one of these is part of a name or of another expression: "Black Friday". */
 export const DAY_NAME_MODIFIERS = parseWordSet(`
-  ash, black, cyber, days, easter, first, fourth, hours, minutes, once, palm, past, previous,
-  second, shrove, spend, taco, third, times, twice, usa, weeks, years
+  ash, black, cyber, days, easter, first, fourth, hours, minutes, mr, mrs, ms, once, palm, past,
+  previous, second, shrove, spend, taco, third, times, twice, usa, weeks, years
 `);
 
 /** Words of a recurrence that weekdays cannot express: "on the 1st of every month". */

@@ -78,23 +78,25 @@ export const URGENT_PHRASES = parseWordList(`
 
 /** These set a task aside only where they do not modify a noun: "a later train". */
 export const LATER_PHRASES = parseWordList(`
-  another day, another time, at a later date, at a later time, later, later in the month,
-  later in the week, later in the year, later on, later this month, later this week,
-  later this year, next month, next week, next weekend, next year, one day, some day, someday/maybe,
-  whenever
+  another day, another time, at a later date, at a later time, in the future, later,
+  later in the month, later in the week, later in the year, later on, later this month,
+  later this week, later this year, next month, next week, next weekend, next year, one day,
+  some day, someday/maybe, whenever
 `);
 
 /** These set a task aside wherever they stand. */
 export const NO_RUSH_PHRASES = parseWordList(`
-  at some point, at some stage, can wait, down the line, eventually, if i get time, if i have time,
-  in a couple of months, in a few days, in a few months, in a few weeks, it can wait,
-  it's not urgent, low priority, no hurry, no rush, no rush on that, not for today, not now,
-  not right now, not today, not tonight, not urgent, one of these days, some other day,
-  some other time, someday, sometime, that can wait, there's no hurry, there's no rush, when i can,
-  when i get a chance, when i get around to it, when i get round to it, when i get the chance,
-  when i get time, when i have time, when i have the time, when there's time, whenever i can,
-  whenever i get a chance, whenever i have time, at some point this week, sometime this week,
-  sometime this month, sometime this year, sometime soon
+  at some point, at some point in the future, at some point this week, at some stage, can wait,
+  down the line, eventually, if i get time, if i have time, if there's time, in a couple of months,
+  in a few days, in a few months, in a few weeks, it can wait, it's not urgent, low priority,
+  no hurry, no rush, no rush on that, not for today, not now, not right now, not this month,
+  not this week, not today, not tonight, not urgent, one of these days, some other day,
+  some other time, someday, sometime, sometime in the future, sometime soon, sometime this month,
+  sometime this week, sometime this year, that can wait, there's no hurry, there's no rush,
+  when i can, when i get a chance, when i get a minute, when i get around to it,
+  when i get round to it, when i get the chance, when i get time, when i have a moment,
+  when i have the time, when i have time, when possible, when there's time, whenever i can,
+  whenever i get a chance, whenever i have time
 `);
 
 export const WEEKEND_PHRASES = parseWordList(`
@@ -114,7 +116,8 @@ export const DUE_PREFIXES = parseWordList(`
 
 /** Verbs that join an event to its day: "the party is on Friday". */
 export const COPULAS = parseWordList(`
-  are, is, it is, it's, that is, that's, they're, which is
+  are, coming up, happening, is, is coming up, is scheduled, it is, it's, scheduled, that is,
+  that is scheduled, that's, they're, which is, which is scheduled
 `);
 
 export const DURATION_PREFIXES = parseWordList(`

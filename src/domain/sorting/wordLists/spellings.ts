@@ -43,7 +43,7 @@ export const VARIANTS_BY_SPELLING: Record<string, string[]> =
 
 /** A period after one of these never ends a sentence. */
 export const PREFIX_ABBREVIATIONS = parseWordSet(`
-  approx, capt, cf, dr, e.g, eg, esp, i.e, ie, incl, mr, mrs, ms, mt, mx, prof, rev, sgt, vs
+  approx, capt, cf, dr, e.g, eg, esp, i.e, ie, incl, mr, mrs, ms, mt, mx, prof, re, rev, sgt, vs
 `);
 
 /** A period after one of these ends a sentence only before a verb or a subject. */

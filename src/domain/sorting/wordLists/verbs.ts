@@ -45,10 +45,10 @@ export const AMBIGUOUS_VERBS = parseWordSet(`
   ping, plan, play, post, practice, practise, prep, print, pull, purchase, push, raise, recycle,
   refill, refresh, refund, repair, reply, request, research, reset, return, revamp, review, ring,
   rinse, rsvp, run, scan, schedule, scoop, scrub, search, secure, select, serve, set, setup, share,
-  shave, ship, show, sign, skype, soak, sort, start, stir, stop, stretch, study, swap, sweep, swim,
-  switch, sync, tackle, talk, test, text, thank, throw, toss, track, transfer, trim, turn, tweak,
-  txt, update, upgrade, upload, use, vacuum, venmo, visit, vote, walk, wash, watch, wear, whatsapp,
-  wipe, wish, workout, wrap
+  shave, ship, show, sign, skype, sleep, soak, sort, start, stir, stop, stretch, study, swap, sweep,
+  swim, switch, sync, tackle, talk, test, text, thank, throw, toss, track, transfer, trim, turn,
+  tweak, txt, update, upgrade, upload, use, vacuum, venmo, visit, vote, walk, wash, watch, wear,
+  whatsapp, wipe, wish, workout, wrap
 `);
 
 /** Nouns more often than verbs, even at the start of a phrase: "water filters". */
@@ -76,13 +76,13 @@ export const PHRASAL_VERBS = parseWordSet(`
   hook up, hose down, jet wash, lay out, listen to, lock up, log in, log into, look at, look for,
   look into, look over, look through, look up, map out, meal prep, meet up, meet with, nip to,
   pack for, pack up, pay back, pay for, pay off, pick out, pick up, plug in, pop into, pop to,
-  power wash, prep for, pressure wash, print off, print out, pump up, put away, put on, put out,
-  put up, reach out, reply to, rsvp for, rsvp to, run to, search for, send back, send off, send out,
-  set up, shop for, sign up, signup for, sort out, sort through, speak to, speak with, start on,
-  stock up, stop at, stop by, study for, swing by, switch off, switch on, take back, take down,
-  take out, talk to, talk with, think about, think of, throw away, throw out, tidy up, top up,
-  touch base, track down, try on, turn in, turn off, turn on, type up, wake up, walk to, wash up,
-  wipe down, work on, work out, wrap up, write down, write to, write up
+  post about, post on, power wash, prep for, pressure wash, print off, print out, pump up, put away,
+  put on, put out, put up, reach out, reply to, rsvp for, rsvp to, run to, search for, send back,
+  send off, send out, set up, shop for, sign up, signup for, sort out, sort through, speak to,
+  speak with, start on, stock up, stop at, stop by, study for, swing by, switch off, switch on,
+  sync with, take back, take down, take out, talk to, talk with, think about, think of, throw away,
+  throw out, tidy up, top up, touch base, track down, try on, turn in, turn off, turn on, type up,
+  wake up, walk to, wash up, wipe down, work on, work out, wrap up, write down, write to, write up
 `);
 
 /** A doubtful word with the start of an object that shows it to be a verb. */
@@ -108,8 +108,8 @@ export const VERB_OBJECT_PAIRS = parseWordSet(`
 
 /** A whole task without an object, which never shares the object of the next verb. */
 export const INTRANSITIVE_VERBS = parseWordSet(`
-  exercise, floss, jog, journal, meal prep, meditate, nap, pray, relax, rest, run, shave, shower,
-  stretch, swim, tidy up, vote, wake up, wash up, work out, workout
+  exercise, floss, jog, journal, meal prep, meditate, nap, pray, relax, rest, rsvp, run, shave,
+  shower, sleep, stretch, swim, tidy up, vote, wake up, wash up, work out, workout
 `);
 
 /** A whole task with or without an object. */
@@ -145,7 +145,7 @@ export const REPORTING_VERBS = parseWordSet(`
 /** After "and", these state the purpose of the previous verb: "call the bank and ask about fees". */
 export const PURPOSE_PHRASES = parseWordSet(`
   ask about, ask for, ask her, ask him, ask how, ask if, ask what, ask when, ask whether, ask why,
-  check if, let her, let him, say hello, say hi, say happy, say sorry, say thank, say thanks,
+  check if, do so, let her, let him, say happy, say hello, say hi, say sorry, say thank, say thanks,
   see how, see if, see what, see when, see whether, tell her, tell him, thank her, thank him,
   wish her, wish him
 `);
@@ -178,3 +178,6 @@ export const CLEANING_VERBS = parseWordSet(`
 
 /** Verbs whose object, when it is a person, is the subject of a second verb: "watch the kids play". */
 export const PERCEPTION_VERBS = parseWordSet(`film, hear, make, watch`);
+
+/** Verbs that hand actions to another person: "ask Lee to water the plants and feed the cat". */
+export const DELEGATING_VERBS = parseWordSet(`ask, remind, tell`);
