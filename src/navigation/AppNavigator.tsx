@@ -2,9 +2,11 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { useToast } from '../context/ToastContext';
 import { useAppSelector } from '../redux/hooks';
 import { selectIsOnboarded } from '../redux/selectors';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
@@ -34,9 +36,21 @@ export function AppNavigator() {
   const isOnboarded = useAppSelector(selectIsOnboarded);
   const [isReady, setIsReady] = useState(false);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const { hideToast } = useToast();
+  const stackIndex = useRef(0);
+
+  // A toast outlives a closing screen, as Undo must, but does not follow into a new one.
+  function handleStateChange(state?: NavigationState): void {
+    const nextIndex = state?.index ?? 0;
+    if (nextIndex > stackIndex.current) {
+      hideToast();
+    }
+    stackIndex.current = nextIndex;
+  }
 
   return (
     <NavigationContainer
+      onStateChange={handleStateChange}
       theme={{
         ...baseTheme,
         colors: { ...baseTheme.colors, background: colors.background },

@@ -1,18 +1,22 @@
 import { StyleSheet } from 'react-native';
-import type { Theme } from '../../constants/theme';
 
-export const createListRowStyles = ({ isLargeText }: Theme) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: 12,
-      minHeight: 56,
-      paddingVertical: 10,
-    },
-    texts: isLargeText
-      ? { flex: 1 }
-      : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-    titles: isLargeText ? {} : { flex: 1 },
-    destructiveIcon: { padding: 8 },
-  });
+export const listRowStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  // The value moves below the title when both do not fit on one line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  titles: { maxWidth: '100%' },
+  destructiveIcon: { padding: 8 },
+});

@@ -3,12 +3,11 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TintName } from '../../constants/colors';
-import { useStyles } from '../../hooks/useStyles';
 import { AppIcon } from '../AppIcon/AppIcon';
 import { AppText } from '../AppText/AppText';
 import { IconTile } from '../IconTile/IconTile';
 import { Touchable } from '../Touchable/Touchable';
-import { createListRowStyles } from './ListRow.styles';
+import { listRowStyles } from './ListRow.styles';
 
 export interface ListRowProps {
   title: string;
@@ -33,19 +32,18 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
-  const styles = useStyles(createListRowStyles);
   const hasChevron = onPress && trailing === undefined && !isDestructive;
 
   const content = (
     <>
       {icon && !isDestructive && <IconTile icon={icon} tint={tint} />}
       {icon && isDestructive && (
-        <View style={styles.destructiveIcon}>
+        <View style={listRowStyles.destructiveIcon}>
           <AppIcon icon={icon} color="danger" />
         </View>
       )}
-      <View style={styles.texts}>
-        <View style={styles.titles}>
+      <View style={listRowStyles.texts}>
+        <View style={listRowStyles.titles}>
           <AppText
             variant="bodyStrong"
             color={isDestructive ? 'danger' : 'textPrimary'}
@@ -74,12 +72,12 @@ export function ListRow({
   return onPress ? (
     <Touchable
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={listRowStyles.row}
       onPress={onPress}
     >
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={listRowStyles.row}>{content}</View>
   );
 }

@@ -5,8 +5,14 @@ import { FaceUpView } from './components/FaceUpView';
 import { useCardDraw } from './useCardDraw';
 
 export function CardDrawScreen() {
-  const { view, turnCard, completeDrawnTask, drawAnotherTask, endSession } =
-    useCardDraw();
+  const {
+    view,
+    turnCard,
+    completeDrawnTask,
+    undoCompletion,
+    drawAnotherTask,
+    endSession,
+  } = useCardDraw();
 
   switch (view.kind) {
     case 'faceDown':
@@ -23,7 +29,7 @@ export function CardDrawScreen() {
         />
       );
     case 'charmEarned':
-      return <CharmEarnedView charm={view.charm} />;
+      return <CharmEarnedView charm={view.charm} onUndo={undoCompletion} />;
     case 'dayComplete':
       return <DayCompleteView onEndSession={endSession} />;
   }

@@ -7,7 +7,7 @@ import { useAsyncHandler, useSubmitHandler } from '../../hooks/useAsyncHandler';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectTodayTasks } from '../../redux/selectors';
 import { drawTask, endCardSession } from '../../redux/thunks/cardThunks';
-import { completeTask } from '../../redux/thunks/taskThunks';
+import { completeTask, reopenTask } from '../../redux/thunks/taskThunks';
 
 export type CardEntrance = 'turn' | 'slide';
 
@@ -21,6 +21,7 @@ interface CardDraw {
   view: CardDrawView;
   turnCard: () => void;
   completeDrawnTask: (task: Task) => void;
+  undoCompletion: (charm: Charm) => void;
   drawAnotherTask: () => void;
   endSession: () => void;
 }
@@ -41,10 +42,10 @@ export function useCardDraw(): CardDraw {
     ? todayTasks.every(({ id }) => id !== drawnTask.id)
     : todayTasks.length > 0;
   useLayoutEffect(() => {
-    if (isDrawStale && !isCompleting) {
+    if (isDrawStale && !isCompleting && !charm) {
       setDrawnTask(dispatch(drawTask()));
     }
-  }, [dispatch, isDrawStale, isCompleting]);
+  }, [dispatch, isDrawStale, isCompleting, charm]);
 
   const completeDrawnTask = useAsyncHandler(async (task: Task) => {
     setIsCompleting(true);
@@ -53,6 +54,11 @@ export function useCardDraw(): CardDraw {
     } finally {
       setIsCompleting(false);
     }
+  });
+
+  const undoCompletion = useAsyncHandler(async ({ taskId }: Charm) => {
+    await dispatch(reopenTask(taskId));
+    setCharm(null);
   });
 
   function drawAnotherTask(): void {
@@ -87,6 +93,7 @@ export function useCardDraw(): CardDraw {
     view: getView(),
     turnCard: () => setEntrance('turn'),
     completeDrawnTask,
+    undoCompletion,
     drawAnotherTask,
     endSession,
   };

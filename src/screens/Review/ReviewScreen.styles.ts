@@ -46,8 +46,13 @@ export const createReviewStyles = ({ colors, isLargeText }: Theme) =>
     card: { marginBottom: 12, paddingTop: 4, paddingBottom: 12 },
     cardHeader: isLargeText
       ? {}
-      : { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-    titleField: isLargeText ? {} : { flex: 1 },
+      : {
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'flex-start',
+          columnGap: 8,
+        },
+    titleField: isLargeText ? {} : { flex: 1, minWidth: 140 },
     titleIcon: { position: 'absolute', top: 16, right: 0 },
     titleInput: {
       minHeight: MIN_TOUCH_SIZE,
@@ -59,7 +64,7 @@ export const createReviewStyles = ({ colors, isLargeText }: Theme) =>
     cardControls: {
       flexDirection: 'row',
       justifyContent: 'space-between',
-      maxWidth: isLargeText ? undefined : '55%',
+      flexShrink: 1,
       marginRight: -12,
     },
     cardActions: {

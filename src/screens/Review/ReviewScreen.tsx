@@ -7,11 +7,11 @@ import { Notice } from '../../components/Notice/Notice';
 import { Screen } from '../../components/Screen/Screen';
 import { SCREEN_LIST_PROPS } from '../../components/Screen/screenListProps';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
-import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { getTitleError } from '../../domain/tasks/taskValidation';
 import { formatCount } from '../../domain/text/text';
 import { useSubmitHandler } from '../../hooks/useAsyncHandler';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { ScreenPropsOf } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import {
@@ -25,7 +25,7 @@ import { ReviewNotices } from './components/ReviewNotices';
 export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const { isLargeText } = useTheme();
+  const isCompactLayout = useIsCompactLayout();
   const proposalIds = useAppSelector(selectProposalIds);
   const hasInvalidTitle = useAppSelector(state =>
     selectProposals(state).some(({ title }) => getTitleError(title)),
@@ -46,7 +46,9 @@ export function ReviewScreen({ navigation }: ScreenPropsOf<'Review'>) {
           label={isCloudSorted ? 'Sorted in the cloud' : 'Sorted on this phone'}
           title={`I heard ${formatCount(proposalIds.length, 'thing')}`}
           trailing={
-            !isLargeText && <CharacterIllustration pose="catWrite" size={56} />
+            !isCompactLayout && (
+              <CharacterIllustration pose="catWrite" size={56} />
+            )
           }
         />
       }

@@ -6,16 +6,18 @@ import { CharacterIllustration } from '../../../components/CharacterIllustration
 import { CharmImage } from '../../../components/CharmImage/CharmImage';
 import { Screen } from '../../../components/Screen/Screen';
 import { ScreenScrollView } from '../../../components/Screen/ScreenScrollView';
+import { ScreenHeader } from '../../../components/ScreenHeader/ScreenHeader';
 import { ShelfRow } from '../../../components/ShelfRow/ShelfRow';
 import { SurfaceCard } from '../../../components/SurfaceCard/SurfaceCard';
 import { useTheme } from '../../../context/ThemeContext';
 import { getCharmName, type Charm } from '../../../domain/charms/charm';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useEntranceProgress } from '../../../hooks/useEntranceProgress';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRecentCharms } from '../../../redux/selectors';
-import { useReturnHome } from '../useReturnHome';
+import { useAutoClose } from '../useAutoClose';
 import {
   createCharmEarnedStyles,
   SPARKLE_COLOR,
@@ -27,14 +29,20 @@ const ANIMATION_DURATION_MS = 900;
 const GROWTH_FRACTION = 4 / 9;
 const PREVIOUS_CHARM_COUNT = 2;
 
-export function CharmEarnedView({ charm }: { charm: Charm }) {
+interface CharmEarnedViewProps {
+  charm: Charm;
+  onUndo: (charm: Charm) => void;
+}
+
+export function CharmEarnedView({ charm, onUndo }: CharmEarnedViewProps) {
   const styles = useStyles(createCharmEarnedStyles);
   const { isReducedMotion } = useTheme();
   const progress = useEntranceProgress(ANIMATION_DURATION_MS);
   const previousCharms = useAppSelector(selectRecentCharms)
     .filter(({ id }) => id !== charm.id)
     .slice(-PREVIOUS_CHARM_COUNT);
-  const returnHome = useReturnHome(charm, RETURN_DELAY_MS);
+  const closeScreen = useCloseScreen();
+  useAutoClose(RETURN_DELAY_MS);
   const message = `A little ${getCharmName(charm.shape)} for your shelf.`;
   useAnnouncement(`One thing, done. ${message}`);
 
@@ -58,7 +66,17 @@ export function CharmEarnedView({ charm }: { charm: Charm }) {
   };
 
   return (
-    <Screen footer={<Button label="Back to Home" onPress={returnHome} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          navigationButton="none"
+          trailing={
+            <Button label="Undo" variant="text" onPress={() => onUndo(charm)} />
+          }
+        />
+      }
+      footer={<Button label="Back to Home" onPress={closeScreen} />}
+    >
       <ScreenScrollView>
         <View style={styles.summary}>
           <View style={styles.outerCircle}>
