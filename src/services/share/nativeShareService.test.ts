@@ -50,6 +50,17 @@ test('on iOS, shares under a name with extension', async () => {
   );
 });
 
+test('on iOS, captures with the strategy that supports tall views', async () => {
+  const { service, nativeViewShot } = loadService('ios');
+
+  await service.shareView(VIEW_REF, 'report');
+
+  expect(nativeViewShot.captureRef).toHaveBeenCalledWith(
+    42,
+    expect.objectContaining({ useRenderInContext: true }),
+  );
+});
+
 test('resolves when the user cancels', async () => {
   const { service, nativeShare } = loadService('ios');
   nativeShare.open.mockResolvedValue({ success: false, message: '' });

@@ -9,6 +9,8 @@ export const nativeShareService: ShareService = {
     const url = await captureRef(viewRef, {
       format: 'png',
       result: 'data-uri',
+      // The default iOS strategy returns a blank image for a tall view, such as a long report.
+      useRenderInContext: true,
     });
     await Share.open({
       url,
