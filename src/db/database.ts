@@ -39,6 +39,7 @@ async function enableForeignKeys(driver: SqlDriver): Promise<void> {
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.open();
   // Foreign keys stay off during migrations: rebuilding a table would cascade deletes.
+  await driver.execute('PRAGMA foreign_keys = OFF');
   await applyMigrations(driver, MIGRATIONS);
   await enableForeignKeys(driver);
 
