@@ -28,17 +28,18 @@ function findOpeningDay(tokens: Token[]): Token | null {
 /** Reads typed, pasted or dictated `text` as tasks. docs/sorting.md describes each step. */
 export function parseCapture(text: string, today: LocalDate): ParsedItem[] {
   const lines = normalizeLines(text).flatMap(splitListItems).map(parseLine);
-  const itemsByClause: ParsedItem[][] = [];
+  const items: ParsedItem[] = [];
   for (const { tokens, labelToken } of applyHeadings(lines)) {
+    const clauses = splitClauses(markFillerPhrases(removeHesitations(tokens)));
     let sentenceDayToken = labelToken;
-    for (const clause of splitClauses(
-      markFillerPhrases(removeHesitations(tokens)),
-    )) {
+    for (const clause of clauses) {
       const clauseTokens = rejectDoubtfulPhrases(clause.tokens);
       const dayToken = clause.isCoordinated ? sentenceDayToken : labelToken;
+      for (const item of parseClause(clauseTokens, dayToken, today)) {
+        items.push(item);
+      }
       sentenceDayToken = findOpeningDay(clauseTokens) ?? dayToken;
-      itemsByClause.push(parseClause(clauseTokens, dayToken, today));
     }
   }
-  return itemsByClause.flat();
+  return items;
 }

@@ -15,8 +15,10 @@ import {
   LIGHT_VERBS,
   MOTION_VERBS,
   OPTIONAL_OBJECT_VERBS,
+  PREPARATORY_VERBS,
   PURPOSE_PHRASES,
   SHOPPING_VERBS,
+  UPKEEP_VERBS,
 } from '../wordLists/verbs';
 import type { Segment } from './splitSegments';
 import {
@@ -111,16 +113,37 @@ export function refersToPreviousTask({
   );
 }
 
+function followsPreparation({ previous: { body } }: SplitContext): boolean {
+  return body.length <= 2 && PREPARATORY_VERBS.has(getPairKey(body, 0).trim());
+}
+
+/** Decides for a doubtful verb without an object: "call mum, vacuum" but "buy bread, water". */
+function isTaskWithoutObject(
+  context: SplitContext,
+  { verb, confidence }: VerbPhrase,
+): boolean {
+  const leadingVerb = context.first.body[0].key;
+  if (confidence === 'medium') {
+    return isStandaloneVerb(verb) || followsTaskComma(context);
+  }
+  const canBeObject = INTRANSITIVE_VERBS.has(verb)
+    ? UPKEEP_VERBS.has(leadingVerb) && context.segment.boundary === 'and'
+    : SHOPPING_VERBS.has(leadingVerb);
+  return (
+    (isStandaloneVerb(verb) && !canBeObject) || standsBetweenTasks(context)
+  );
+}
+
 /** Decides whether a segment that starts with `verbPhrase` is a task of its own. */
 export function isNewAction(
   context: SplitContext,
   verbPhrase: VerbPhrase,
 ): boolean {
-  const { first, previous, segment } = context;
-  const isListItem = previous !== first && !isBareVerb(first);
+  const { first, segment } = context;
   if (
-    (!isListItem && sharesObject(context)) ||
+    (isBareVerb(first) && sharesObject(context)) ||
     continuesInfinitive(context) ||
+    followsPreparation(context) ||
     statesPurchase(context)
   ) {
     return false;
@@ -136,16 +159,11 @@ export function isNewAction(
   if (verbPhrase.confidence === 'high') {
     return true;
   }
-  const isShoppingList = SHOPPING_VERBS.has(first.body[0].key);
   if (!verbPhrase.hasObject) {
-    return (
-      (verbPhrase.confidence === 'medium'
-        ? followsTaskComma(context)
-        : standsBetweenTasks(context)) ||
-      INTRANSITIVE_VERBS.has(verbPhrase.verb) ||
-      (isStandaloneVerb(verbPhrase.verb) &&
-        !(isShoppingList && verbPhrase.confidence === 'low'))
-    );
+    return isTaskWithoutObject(context, verbPhrase);
+  }
+  if (verbPhrase.confidence === 'medium' || segment.boundary === 'then') {
+    return true;
   }
   // "and file insurance claim" is an action, but "and oil level" is a compound noun.
   const hasLongObject = canStartObject(
@@ -153,8 +171,7 @@ export function isNewAction(
     verbPhrase.objectIndex + 1,
   );
   return (
-    verbPhrase.confidence === 'medium' ||
-    segment.boundary === 'then' ||
-    (!isShoppingList && (segment.boundary === 'comma' || hasLongObject))
+    !SHOPPING_VERBS.has(first.body[0].key) &&
+    (segment.boundary === 'comma' || hasLongObject)
   );
 }

@@ -36,6 +36,11 @@ test.each([
   ['milk, water, bread', ['milk', 'water', 'bread']],
   ['vacuum, dust, mop', ['vacuum', 'dust', 'mop']],
   ['vacuum and call mum', ['vacuum', 'call mum']],
+  [
+    'call bank, post office, buy stamps',
+    ['call bank', 'post office', 'buy stamps'],
+  ],
+  ['fix bug, deploy, write docs', ['fix bug', 'deploy', 'write docs']],
   ['call mum, laundry', ['call mum', 'laundry']],
   ['buy milk, dentist at 3pm', ['buy milk', 'dentist at 3pm']],
   ['do homework then dinner', ['do homework', 'dinner']],
@@ -57,6 +62,7 @@ describe.each([
     [
       'buy apples, pears and rice',
       'buy paint and water filters',
+      'clean the sink and shower',
       'meeting with Tom, Ann and Jo',
       'do laundry, dishes and ironing',
       'kit: towel, goggles',
@@ -77,6 +83,8 @@ describe.each([
       'find the receipt and send it to Jo',
       'call the bank and ask about fees',
       'go to the shop and buy milk',
+      'sit down and write the letter',
+      'ask Lee to water the plants and feed the cat',
     ],
   ],
   ['a fixed pair', ['salt and pepper', 'fetch the click and collect order']],

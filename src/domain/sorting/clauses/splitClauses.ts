@@ -14,7 +14,7 @@ import type { SplitContext } from './splitContext';
 import { splitSegments, type Segment } from './splitSegments';
 
 /** The tokens of one task. */
-export interface Clause {
+interface Clause {
   tokens: Token[];
   /** True when the clause shares the opening of the one before: "tomorrow call mum and pay rent". */
   isCoordinated: boolean;

@@ -13,7 +13,10 @@ export interface SplitContext {
 }
 
 function isAction({ verbPhrase }: Segment): boolean {
-  return verbPhrase?.confidence === 'high';
+  return (
+    verbPhrase?.confidence === 'high' ||
+    (verbPhrase?.confidence === 'medium' && verbPhrase.hasObject)
+  );
 }
 
 /**

@@ -13,6 +13,7 @@ function getParts(line) {
 test.each([
   'buy milk | call mom | take out the trash',
   'email john | book dentist | pay rent',
+  'email sarah | call john | text mike',
   'put the washing on | make the bed',
   'charge my phone | call the bank',
   'finish the sales plan | call the bank',

@@ -7,11 +7,10 @@ import {
 } from '../tokens/token';
 import { readVerbPhrase, type VerbPhrase } from '../tokens/verbPhrases';
 import { NON_FINAL_WORDS, PARTICLES } from '../wordLists/functionWords';
-import { CAUSATIVE_VERBS } from '../wordLists/verbs';
 import { splitDictation } from './splitDictation';
 
 /** What stands before a segment. 'verb' is the start of a verb phrase with no separator. */
-export type Boundary =
+type Boundary =
   | 'sentence'
   | 'verb'
   | 'then'
@@ -60,7 +59,8 @@ function readUnlistedVerb(body: Token[]): VerbPhrase | null {
   }
   const verb = body[0].key;
   const isVerb =
-    CAUSATIVE_VERBS.has(verb) ||
+    verb === 'have' ||
+    verb === 'let' ||
     (DEFINITE_DETERMINERS.has(body[1].key) &&
       !NON_FINAL_WORDS.has(verb) &&
       !PARTICLES.has(verb) &&

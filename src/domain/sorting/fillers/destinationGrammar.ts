@@ -77,7 +77,8 @@ export const matchListName: Matcher = matchSequence(
 
 const matchPlainDestination = matchSequence(
   matchPhrases(DESTINATION_PREPOSITIONS),
-  matchListName,
+  // "on to do list" and "on to my list".
+  matchFirst(matchListName, matchSequence(matchPhrases(['to']), matchListName)),
 );
 
 /** A destination with its own verb: "needs to be on my to do list", "add it to my calendar". */

@@ -67,6 +67,8 @@ test.each([
   'add salt to the soup',
   'put the chicken in the oven',
   'set the alarm before leaving',
+  'set up alert for low stock',
+  'set a meeting with the caterer',
   'send a reminder to Bob',
   'make a to do list',
 ])('marks nothing in "%s"', line => {

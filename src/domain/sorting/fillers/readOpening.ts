@@ -33,7 +33,7 @@ import {
 } from './requestGrammar';
 
 /** The filler and schedule phrases before the first word of a task. */
-export interface Opening {
+interface Opening {
   tokens: Token[];
   endIndex: number;
 }

@@ -25,10 +25,14 @@ import { APPOINTMENT_NOUNS } from '../wordLists/nouns';
 import {
   ADD_EVENT_VERBS,
   CREATE_VERBS,
+  ENTRY_CONNECTORS,
   ENTRY_NOUNS,
+  OUTING_NOUNS,
   REMINDER_MODIFIERS,
   REMINDER_NOUNS,
+  UPDATE_CONNECTORS,
   UPDATE_VERBS,
+  VERBLESS_REQUESTS,
 } from '../wordLists/requestWords';
 import { matchDestination, matchListName } from './destinationGrammar';
 
@@ -63,89 +67,77 @@ const matchTitleAfterSchedule: Matcher = (tokens, index) =>
     ? index
     : null;
 
+const matchScheduleAhead = matchLookahead(
+  matchWithin(MAX_EVENT_LENGTH, token => token.key !== '.', matchSchedule),
+);
+
 /** What shows that "an alarm" or "an event" only introduces the task. */
 const matchEntryContent = matchSequence(
   matchRepeated(matchFirst(matchSchedule, matchDestination)),
   matchFirst(
     matchTitleAfterSchedule,
-    matchPhrases([...EVENT_CONNECTORS, ':', 'that', 'saying']),
+    matchPhrases([...EVENT_CONNECTORS, ...ENTRY_CONNECTORS]),
     matchSequence(matchPhrases(['to']), matchActionStart),
   ),
 );
 
-/** "set up a new reminder", "create an event called", "mark Friday as", "update my calendar with". */
-export const matchReminderRequest: Matcher = matchFirst(
-  matchSequence(
-    matchCreateVerb,
-    matchFirst(
-      matchReminderNoun,
+/** Without "a" or a schedule, this is a task in itself: "set up alert for low stock". */
+const matchEntryNoun = matchSequence(
+  matchFirst(
+    matchPhrases(['a', 'an', 'new']),
+    matchLookahead(matchPhrases(['the task of'])),
+    matchScheduleAhead,
+  ),
+  matchReminderModifiers,
+  matchPhrases(ENTRY_NOUNS),
+  matchLookahead(matchEntryContent),
+);
+
+/** The "mark" of "mark Friday as Jo's birthday". */
+const matchMarkDayVerb = matchSequence(
+  matchPhrases(['block off', 'block out', 'mark', 'save', 'set']),
+  matchLookahead(matchSequence(matchSchedule, matchPhrases(['as', 'for']))),
+);
+
+/** "update my to do list with", "mark my calendar" before "for". */
+const matchListUpdate = matchSequence(
+  matchPhrases(UPDATE_VERBS),
+  matchLookahead(matchPhrases(['my', 'calendar'])),
+  matchListName,
+  matchFirst(
+    matchPhrases(UPDATE_CONNECTORS),
+    matchLookahead(
       matchSequence(
-        matchReminderModifiers,
-        matchPhrases(ENTRY_NOUNS),
-        matchLookahead(matchEntryContent),
+        matchRepeated(matchSchedule),
+        matchPhrases(['for', 'to remind']),
       ),
     ),
   ),
-  matchSequence(
-    matchPhrases(['block off', 'block out', 'mark', 'save', 'set']),
-    matchLookahead(matchSequence(matchSchedule, matchPhrases(['as', 'for']))),
-  ),
-  matchSequence(
-    matchPhrases(UPDATE_VERBS),
-    matchLookahead(matchPhrases(['my', 'calendar', 'the calendar'])),
-    matchListName,
-    matchFirst(
-      matchPhrases(['with', 'to include', 'and add', 'by adding']),
-      matchLookahead(
-        matchSequence(
-          matchRepeated(matchSchedule),
-          matchPhrases(['for', 'to remind']),
-        ),
-      ),
-    ),
-  ),
+);
+
+/** "set up a new reminder", "create an event", and the other requests that start with a verb. */
+export const matchReminderRequest: Matcher = matchFirst(
+  matchSequence(matchCreateVerb, matchFirst(matchReminderNoun, matchEntryNoun)),
+  matchMarkDayVerb,
+  matchListUpdate,
+);
+
+const matchEventNoun = matchSequence(
+  matchPhrases([...APPOINTMENT_NOUNS, ...OUTING_NOUNS]),
+  matchFirst(matchSchedule, matchPhrases(['with', 'at'])),
 );
 
 /** The "put" of "put dentist appointment at three". */
 export const matchAddEventVerb: Matcher = matchSequence(
   matchPhrases(ADD_EVENT_VERBS),
   matchNegativeLookahead(matchPhrases(['up', 'off', 'out'])),
-  matchLookahead(
-    matchWithin(MAX_EVENT_LENGTH, token => token.key !== '.', matchSchedule),
-  ),
-  matchLookahead(
-    matchWithin(
-      MAX_MODIFIER_COUNT,
-      isModifier,
-      matchFirst(
-        matchSequence(
-          matchToken(
-            ({ key }) => APPOINTMENT_NOUNS.has(key) || key === 'night',
-          ),
-          matchFirst(matchSchedule, matchPhrases(['with', 'at'])),
-        ),
-        matchPhrases([
-          'breakfast with',
-          'coffee with',
-          'date with',
-          'dinner with',
-          'lunch with',
-        ]),
-      ),
-    ),
-  ),
+  matchLookahead(matchWithin(MAX_MODIFIER_COUNT, isModifier, matchEventNoun)),
+  matchScheduleAhead,
 );
 
 /** The "reminder" of "reminder to call mum". It is a request only at the start of a clause. */
 export const matchVerblessRequest: Matcher = matchSequence(
-  matchPhrases([
-    'reminder',
-    'a reminder',
-    'new reminder',
-    'new event',
-    'new task',
-    'calendar event',
-  ]),
+  matchPhrases(VERBLESS_REQUESTS),
   matchLookahead(
     matchFirst(
       matchPhrases([...ACTION_CONNECTORS, ...EVENT_CONNECTORS]),

@@ -20,7 +20,9 @@ const MAX_GOVERNING_DISTANCE = 4;
 
 /** A relative clause usually follows these: "list the things I need to pack". */
 const ANTECEDENTS = parseWordSet(
-  'anything, everything, something, stuff, that, thing, things, time',
+  `
+  anything, everything, items, ones, people, places, something, stuff, that, thing, things, time
+`,
 );
 
 const matchModal = matchPhrases(MODALS);

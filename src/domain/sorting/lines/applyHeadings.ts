@@ -1,7 +1,7 @@
 import type { Token } from '../tokens/token';
 import type { ParsedLine } from './parseLine';
 
-export type TaskLine = Omit<ParsedLine, 'headingLevel'>;
+type TaskLine = Omit<ParsedLine, 'headingLevel'>;
 
 /**
  * Removes the headings, and gives each other line the day of its section.

@@ -11,6 +11,10 @@ test.each([
   'Work:',
   '**Work**',
   'Set aside:',
+  'Plan for tomorrow:',
+  'Tomorrow (Thu):',
+  '*Tomorrow*',
+  'I need to:',
 ])('finds no task in "%s"', line => {
   expect(parseLine(line).tokens).toEqual([]);
 });
@@ -39,6 +43,7 @@ test.each([
   ['Tomorrow: call the bank', 'tomorrow'],
   ['## Plan for tomorrow', 'tomorrow'],
   ["Tomorrow's tasks:", 'tomorrow'],
+  ['Tomorrow I need to:', 'tomorrow'],
   ['Backlog:', 'later'],
 ])('reads the bucket that "%s" names', (line, expected) => {
   expect(parseLine(line).labelToken.phrase.bucket).toBe(expected);

@@ -50,8 +50,8 @@ const matchListLabel = matchPhrases(LIST_LABELS);
 const matchTopicLabel = matchPhrases(TOPIC_LABELS);
 const matchDay = matchToken(isLabelToken);
 
-/** "To do", "To do tomorrow", "Plan for tomorrow:", "Tomorrow (Thu)" or "Tomorrow's tasks". */
-const matchLabel = matchFirst(
+/** "Backlog", "To do", "To do tomorrow" or "Plan for tomorrow:". */
+const matchNamedLabel = matchFirst(
   matchPhrases([...LATER_LABELS, 'weekend']),
   matchSequence(matchListLabel, matchOptional(matchDay)),
   matchSequence(
@@ -59,6 +59,11 @@ const matchLabel = matchFirst(
     matchDay,
     matchLookahead(matchPhrases([':'])),
   ),
+);
+
+/** Also "Tomorrow", "Tomorrow (Thu)" or "Tomorrow's tasks". */
+const matchLabel = matchFirst(
+  matchNamedLabel,
   matchSequence(matchDay, matchOptional(matchFirst(matchListLabel, matchDay))),
 );
 

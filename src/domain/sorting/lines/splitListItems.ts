@@ -23,6 +23,7 @@ const LEADING_MARKERS = new RegExp(
   'i',
 );
 
+const STARTS_WITH_WORD = /^[A-Za-z]{2,} /;
 const FIRST_NUMBER = /(?:^|: )\(?1[.)] /;
 const INLINE_NUMBER = /^\(?(\d{1,3})[.)]$/;
 
@@ -44,6 +45,9 @@ function splitInlineNumbering(line: string): string[] {
 
 /** Returns the items on `line` without bullets, checkboxes or numbering. A rule line has none. */
 export function splitListItems(line: string): string[] {
+  if (STARTS_WITH_WORD.test(line) && !line.includes(':')) {
+    return [line];
+  }
   return (FIRST_NUMBER.test(line) ? splitInlineNumbering(line) : [line])
     .map(item => item.replace(LEADING_MARKERS, ''))
     .filter(item => !ONLY_PUNCTUATION.test(item));

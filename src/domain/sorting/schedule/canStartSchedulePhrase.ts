@@ -1,6 +1,7 @@
 import { getKey, skipKey, type Token } from '../tokens/token';
 import { DETERMINERS, PREPOSITIONS } from '../wordLists/functionWords';
 import { CARDINAL_NUMBERS, ORDINAL_NUMBERS } from '../wordLists/numberWords';
+import { listEntries } from '../wordLists/parseWordList';
 import * as scheduleWords from '../wordLists/scheduleWords';
 
 const PHRASES = [
@@ -8,23 +9,15 @@ const PHRASES = [
   CARDINAL_NUMBERS,
   ORDINAL_NUMBERS,
 ]
-  .flatMap(list => (Array.isArray(list) ? list : [...list.keys()]))
+  .flatMap(listEntries)
   .map(phrase => phrase.split(' '));
 
 const FIRST_WORDS = new Set(PHRASES.map(words => words[0]));
 const ALL_WORDS = new Set(PHRASES.flat());
 const FUNCTION_WORDS = new Set([...DETERMINERS, ...PREPOSITIONS]);
 
-const NUMBER_STARTS = new Set('0123456789~½');
-const WEEKDAY_PREFIX_LENGTH = 3;
-
 /** "3pm", "~20", "½", "Mondays", "mon-fri". */
-function isUnlistedForm(key: string): boolean {
-  return (
-    NUMBER_STARTS.has(key[0]) ||
-    scheduleWords.WEEKDAYS_BY_NAME.has(key.slice(0, WEEKDAY_PREFIX_LENGTH))
-  );
-}
+const UNLISTED_FORM = /^(?:[\d~½]|mon|tue|wed|thu|fri|sat|sun)/;
 
 /** A cheap test that spares most words the phrase readers. */
 export function canStartSchedulePhrase(
@@ -33,11 +26,11 @@ export function canStartSchedulePhrase(
 ): boolean {
   const { key } = tokens[index];
   if (!FIRST_WORDS.has(key)) {
-    return isUnlistedForm(key);
+    return UNLISTED_FORM.test(key);
   }
   if (!FUNCTION_WORDS.has(key)) {
     return true;
   }
   const nextKey = getKey(tokens, skipKey(tokens, index + 1, 'the'));
-  return ALL_WORDS.has(nextKey) || isUnlistedForm(nextKey);
+  return ALL_WORDS.has(nextKey) || UNLISTED_FORM.test(nextKey);
 }

@@ -14,8 +14,8 @@ export type DateExpression =
   /** "20 january", "25/1/2027", "in 3 months". */
   | { type: 'calendar'; text: string; isYearInferred: boolean }
   | { type: 'dayOfMonth'; day: number; isNextMonth: boolean }
-  /** The last day of the month that `text` names: "in 1 month", "1 march". */
-  | { type: 'monthEnd'; text: string };
+  /** The last day of a month. `monthStart` counts from the 1st of this month. */
+  | { type: 'monthEnd'; monthStart: DateExpression };
 
 export function createDayOffset(
   dayCount: number,
@@ -29,3 +29,22 @@ export const TOMORROW = createDayOffset(1);
 export const COMING_FRIDAY = createDayOffset(0, 5);
 export const COMING_SATURDAY = createDayOffset(0, 6);
 export const NEXT_FRIDAY: DateExpression = { type: 'nextWeek', weekday: 5 };
+export const END_OF_MONTH: DateExpression = {
+  type: 'monthEnd',
+  monthStart: TODAY,
+};
+export const END_OF_NEXT_MONTH: DateExpression = {
+  type: 'monthEnd',
+  monthStart: { type: 'dayOfMonth', day: 1, isNextMonth: true },
+};
+
+export function createMonthEnd(monthName: string): DateExpression {
+  return {
+    type: 'monthEnd',
+    monthStart: {
+      type: 'calendar',
+      text: `1 ${monthName}`,
+      isYearInferred: true,
+    },
+  };
+}

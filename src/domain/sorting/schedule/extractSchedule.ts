@@ -15,7 +15,7 @@ export const EMPTY_SCHEDULE: Schedule = {
   weekdays: null,
 };
 
-export interface ScheduleExtraction {
+interface ScheduleExtraction {
   schedule: Schedule;
   /** The tokens that set nothing, and clock times. */
   titleTokens: Token[];

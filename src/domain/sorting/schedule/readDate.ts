@@ -18,6 +18,9 @@ import { readQuantity } from './readNumber';
 import {
   COMING_FRIDAY,
   createDayOffset,
+  createMonthEnd,
+  END_OF_MONTH,
+  END_OF_NEXT_MONTH,
   NEXT_FRIDAY,
   TODAY,
   TOMORROW,
@@ -131,19 +134,17 @@ function readOffsetDate(tokens: Token[], index: number): DateResult {
     : null;
 }
 
-const END_OF_MONTH: DateExpression = { type: 'monthEnd', text: 'in 0 months' };
-
 const readPeriod = createPhraseReader<DateExpression>([
   [['day', 'today'], TODAY],
   [['tomorrow'], TOMORROW],
   [['week'], COMING_FRIDAY],
   [['next week'], NEXT_FRIDAY],
   [['month'], END_OF_MONTH],
-  [['next month'], { type: 'monthEnd', text: 'in 1 month' }],
-  [['year'], { type: 'monthEnd', text: '1 december' }],
+  [['next month'], END_OF_NEXT_MONTH],
+  [['year'], createMonthEnd('december')],
   ...[...MONTHS_BY_NAME].map(([name, month]): [string[], DateExpression] => [
     [name],
-    { type: 'monthEnd', text: `1 ${month}` },
+    createMonthEnd(month),
   ]),
 ]);
 

@@ -18,6 +18,7 @@ import {
   URGENT_PHRASES,
   WEEKEND_PHRASES,
 } from '../wordLists/scheduleWords';
+import { APPOINTMENT_NOUNS } from '../wordLists/nouns';
 import { PHRASAL_VERBS } from '../wordLists/verbs';
 import {
   COMING_SATURDAY,
@@ -79,16 +80,13 @@ const FORMS_BY_PREPOSITION: Record<Preposition, PhraseForm> = {
   none: 'bare',
 };
 
-const PARTICLE_ON_VERBS = new Set(['put', 'switch', 'try', 'turn']);
-const MAX_PARTICLE_DISTANCE = 4;
-
-/** True for the "on" of "turn the heating on tomorrow", which is part of the task. */
+/** True for the "on" of "turn the heating on tomorrow", and false in "a meeting on tomorrow". */
 function isParticleOn(tokens: Token[], index: number): boolean {
+  const previousKey = getKey(tokens, index - 1);
   return (
     matchNearDay(tokens, index + 1) !== null &&
-    tokens
-      .slice(Math.max(0, index - MAX_PARTICLE_DISTANCE), index)
-      .some(token => PARTICLE_ON_VERBS.has(token.key))
+    !APPOINTMENT_NOUNS.has(previousKey) &&
+    !['', 'is', 'me', 'reminder'].includes(previousKey)
   );
 }
 

@@ -5,7 +5,7 @@ import { parseWithChrono } from './parseWithChrono';
 // Every Date here is midnight UTC, where days have 24 hours. The dayjs helpers in dates/ would
 // take longer on Hermes than chrono-node does.
 
-export interface ResolvedDate {
+interface ResolvedDate {
   date: LocalDate;
   /** Days from today to `date`. */
   dayCount: number;
@@ -32,6 +32,16 @@ function addDays(date: Date, dayCount: number): Date {
 /** 0 to 6. */
 function countDaysUntil(weekday: number, currentWeekday: number): number {
   return (weekday - currentWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** The first date from `today` on that `dayAndMonth` names: "20 january" or "25/1". */
+function findDayOfYear(dayAndMonth: string, today: Date): Date | null {
+  const prefix = dayAndMonth + (dayAndMonth.includes('/') ? '/' : ' ');
+  const year = today.getUTCFullYear();
+  const date = parseWithChrono(`${prefix}${year}`, today);
+  return date && date >= today
+    ? date
+    : parseWithChrono(`${prefix}${year + 1}`, today);
 }
 
 /** chrono-node does not read "the 20th". */
@@ -69,7 +79,9 @@ function evaluateExpression(
       );
     }
     case 'calendar':
-      return parseWithChrono(expression.text, today);
+      return expression.isYearInferred
+        ? findDayOfYear(expression.text, today)
+        : parseWithChrono(expression.text, today);
     case 'dayOfMonth':
       return findDayOfMonth(
         expression.day,
@@ -77,7 +89,10 @@ function evaluateExpression(
         today,
       );
     case 'monthEnd': {
-      const date = parseWithChrono(expression.text, getDayInMonth(today, 0, 1));
+      const date = evaluateExpression(
+        expression.monthStart,
+        getDayInMonth(today, 0, 1),
+      );
       return date && getDayInMonth(date, 1, 0);
     }
   }

@@ -21,7 +21,7 @@ export const DISCOURSE_PHRASES = parseWordList(`
 /** Removed at the start of a clause. */
 export const OPENING_PHRASES = parseWordList(`
   a lot to do, all right, alright, another thing, another thing is, excuse me, first thing is,
-  first things first, get around to, get round to, good morning, hello, hey, hey google, hey siri,
+  first things first, get around to, get round to, good morning, hey, hey google, hey siri,
   i was thinking about, i was thinking of, i'm thinking about, i'm thinking of, last thing is,
   lastly, loads to do, lots to do, next thing is, okay, okay google, so much to do,
   the first thing is, the last thing is, the main thing is, the next thing is, the other thing is,
@@ -31,7 +31,7 @@ export const OPENING_PHRASES = parseWordList(`
 /** Removed at the start of a clause only before a verb or another filler phrase: "first aid kit" stays. */
 export const AMBIGUOUS_OPENING_PHRASES = parseWordList(`
   alexa, better, but, cool, cortana, damn, dear, finally, first, first of all, first off, first up,
-  firstly, go ahead and, god, going to, gonna, great, hi, hopefully, i, i can, i feel like,
+  firstly, go ahead and, god, going to, gonna, great, hello, hi, hopefully, i, i can, i feel like,
   i forgot, i know, ideally, jot down, just, kind of, last, last thing, like, make a note,
   most importantly, next, next up, note down, now, olly, p.s, plus, possibly, ps, quickly, really,
   right, second, secondly, shoot, siri, so, sorry, still, sure, take a note, third, to, try and,

@@ -17,16 +17,17 @@ export const PERSON_NOUNS = parseWordSet(`
 export const OBJECT_NOUNS = parseWordSet(`
   apartment, apples, attic, bag, bags, bananas, basement, bathroom, batteries, bed, bedding,
   bedroom, bike, bill, bills, bins, books, boxes, bread, breakfast, butter, car, carpet, cat,
-  cheese, chicken, closet, clothes, coffee, counters, cv, desk, dinner, dishes, dishwasher, dog,
-  dogs, eggs, emails, essay, expenses, fence, fish, flight, flights, floor, floors, flowers, food,
-  freezer, fridge, fruit, garage, garbage, garden, gas, gift, gifts, grass, groceries, guitar,
+  checks, cheese, chicken, closet, clothes, coffee, counters, cv, desk, dinner, dishes, dishwasher,
+  dog, dogs, eggs, emails, essay, expenses, fence, fish, flight, flights, floor, floors, flowers,
+  food, freezer, fridge, fruit, garage, garbage, garden, gas, gift, gifts, grass, groceries, guitar,
   gutters, gym, hair, haircut, hallway, hedge, holiday, homework, hotel, house, inbox, ink,
-  insurance, invoice, invoices, keys, kitchen, laptop, laundry, lawn, letter, library, litter,
-  lounge, lunch, lunches, mail, meals, meds, milk, money, mot, nails, nappies, office, oil, oven,
-  package, parcel, passport, password, petrol, phone, photos, piano, pizza, plants, prescription,
-  present, presents, receipts, recycling, rent, report, resume, room, rubbish, sheets, shirts,
-  shoes, shopping, sink, slides, stairs, stamps, suitcase, table, taxes, taxi, teeth, tickets,
-  timesheet, tires, toilet, towels, train, trash, tyres, vitamins, washing, water, windows, wine
+  insurance, invoice, invoices, keys, kitchen, laptop, laundry, lawn, letter, library, licence,
+  license, litter, lounge, lunch, lunches, mail, meals, meds, milk, money, mot, nails, nappies,
+  office, oil, oven, package, parcel, passport, password, petrol, phone, photos, piano, pizza,
+  plants, prescription, present, presents, receipts, recycling, rent, report, resume, room, rubbish,
+  sheets, shirts, shoes, shopping, sink, slides, stairs, stamps, subscription, suitcase, table,
+  taxes, taxi, teeth, tickets, timesheet, tires, toilet, towels, train, trash, tyres, vitamins,
+  washing, water, website, windows, wine
 `);
 
 /** Nouns that name a whole chore or activity. */
@@ -69,21 +70,23 @@ export const COMPOUND_NOUNS = parseWordSet(`
   drop cloth, dry cleaner, dry cleaning, dry shampoo, dust bag, dust pan, dust sheet, email account,
   email address, engagement ring, eye test, face wash, file folder, flash drive, food order,
   gift wrap, google drive, grocery order, grocery pick, grocery pickup, grocery run, hair cut,
-  hand soap, hand wash, hard drive, health check, holiday pay, key ring, lesson plan, library book,
-  light bulb, maternity pay, meal plan, meter read, mobile phone, nursery drop, nursery pick,
-  oil change, oil filter, online order, open day, open house, order confirmation, order form,
-  order number, order status, paint brush, paint brushes, paint roller, paint sample, pay check,
-  pay raise, pay rise, pay slip, pay stub, performance review, phone bill, phone call, phone case,
-  phone charger, phone contract, phone number, phone plan, phone screen, plant food, plant pot,
-  plastic wrap, play date, pork chop, post box, post office, practice exam, practice test,
+  hand soap, hand wash, hard drive, health check, help desk, help page, holiday pay, key ring,
+  lesson plan, library book, light bulb, maternity pay, meal plan, meter read, mobile phone,
+  nursery drop, nursery pick, oil change, oil filter, online order, open day, open house,
+  order confirmation, order form, order number, order status, paint brush, paint brushes,
+  paint roller, paint sample, pay check, pay raise, pay rise, pay slip, pay stub,
+  performance review, phone bill, phone call, phone case, phone charger, phone contract,
+  phone number, phone plan, phone screen, plant food, plant pot, plastic wrap, play date, pork chop,
+  post box, post office, practice exam, practice paper, practice question, practice test,
   print cartridge, pull request, repair kit, repair shop, research paper, return address,
   return flight, return label, return ticket, ring binder, school drop, school pick, school pickup,
-  school play, school run, service charge, sick pay, sleep mask, sleep study, sleep tracker,
-  start date, study group, study guide, swim bag, swim class, swim goggles, swim kit, swim lesson,
-  swim meet, swim suit, tax refund, tax return, test drive, test kit, test result, test strip,
-  text book, text message, track meet, video call, voice message, wash bag, wash cloth,
-  watch battery, watch strap, water bill, water bottle, water filter, water heater, water meter,
-  wedding ring, wish list, work call, work email, work phone
+  school play, school run, search bar, service charge, sick pay, sleep mask, sleep study,
+  sleep tracker, start date, study group, study guide, study note, swim bag, swim class,
+  swim goggles, swim kit, swim lesson, swim meet, swim suit, tax refund, tax return, test drive,
+  test kit, test result, test strip, text book, text message, track meet, travel adapter,
+  video call, voice message, wash bag, wash cloth, watch battery, watch strap, water bill,
+  water bottle, water filter, water heater, water meter, wedding ring, wish list, work call,
+  work email, work phone
 `);
 
 /** Pairs that name one thing, and are never split. */
@@ -93,7 +96,7 @@ export const FIXED_PAIRS = parseWordSet(`
   health and safety, import and export, mac and cheese, macaroni and cheese, meet and greet,
   mom and dad, mum and dad, park and ride, pick and mix, plug and play, q and a, salt and pepper,
   salt and vinegar, search and replace, show and tell, stop and shop, terms and conditions,
-  wash and go
+  wait and see, wash and go
 `);
 
 /** After "go to" one of these, buying something is part of the same task. */

@@ -9,3 +9,9 @@ export function parseWordList(list: string): string[] {
 export function parseWordSet(list: string): ReadonlySet<string> {
   return new Set(parseWordList(list));
 }
+
+type WordList = string[] | ReadonlySet<string> | ReadonlyMap<string, unknown>;
+
+export function listEntries(list: WordList): string[] {
+  return Array.isArray(list) ? list : [...list.keys()];
+}

@@ -41,7 +41,7 @@ export const ADD_EVENT_VERBS = parseWordList(`
 
 /** Verbs before "my list with ...". */
 export const UPDATE_VERBS = parseWordList(`
-  amend, edit, i need, i want, mark, open, set, update
+  amend, edit, i need, i want, make sure, make sure that, mark, open, set, update
 `);
 
 /** Words between a task and its destination: "mopping needs to be on my list". */
@@ -55,16 +55,15 @@ export const PASSIVE_LINKS = parseWordList(`
 `);
 
 export const DESTINATION_PREPOSITIONS = parseWordList(`
-  down on, in, in to, into, on, on to, onto, to, at the top of, to the top of, to the end of,
-  to the bottom of
+  at the top of, down on, in, into, on, onto, to, to the bottom of, to the end of, to the top of
 `);
 
 /** Names of the user's own list, whatever comes before them: "my spring to do list". */
 export const TASK_LIST_NOUNS = parseWordList(`
-  calendar, calendar app, calendar events, chore list, chores, chores list, errand list, errands,
-  errands list, reminder list, reminders, reminders list, task list, tasks, tasks list,
-  things to do, things to do list, to do, to do list, to do's, to dos, to list, to-do-list, todo,
-  todo list, todolist, todos
+  calendar, calendar app, calendar events, chore list, chores, chores list, cleaning list,
+  errand list, errands, errands list, housework list, job list, jobs list, reminder list, reminders,
+  reminders list, task list, tasks, tasks list, things to do, things to do list, to do, to do list,
+  to do's, to dos, to list, to-do-list, todo, todo list, todolist, todos
 `);
 
 /** These name another list after a modifier: "the guest list". */
@@ -74,7 +73,7 @@ export const GENERIC_LIST_NOUNS = parseWordList(`
 
 /** These are the user's own list only after "my": "the agenda" belongs to a meeting. */
 export const OWN_LIST_NAMES = parseWordList(`
-  my agenda, my do list, my events, my itinerary, my plans, my schedule
+  my agenda, my events, my itinerary, my plans, my schedule
 `);
 
 /** Words after "list of". */
@@ -96,4 +95,24 @@ export const SCHEDULING_VERBS = parseWordList(`
 export const TASK_REFERENCES = parseWordList(`
   a note, a task, an entry, an event, an item, event, it, item, task, that, the following, them,
   these, this, this event, this task
+`);
+
+/** Words after "an alarm" that introduce the task. */
+export const ENTRY_CONNECTORS = parseWordList(`
+  :, reminding me, saying, so i, telling me, that
+`);
+
+/** Words after "update my list" that introduce the task. */
+export const UPDATE_CONNECTORS = parseWordList(`
+  and add, by adding, has, includes, to include, with
+`);
+
+/** These name an event only with a person, a place or a time. */
+export const OUTING_NOUNS = parseWordList(`
+  brunch, coffee, date, dinner, drinks, flight, game, lunch, match, night, trip
+`);
+
+export const VERBLESS_REQUESTS = parseWordList(`
+  a reminder, calendar event, for my to do list, new event, new reminder, new task, reminder,
+  to do list
 `);

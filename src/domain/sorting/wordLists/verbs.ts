@@ -181,3 +181,13 @@ export const PERCEPTION_VERBS = parseWordSet(`film, hear, make, watch`);
 
 /** Verbs that hand actions to another person: "ask Lee to water the plants and feed the cat". */
 export const DELEGATING_VERBS = parseWordSet(`ask, remind, tell`);
+
+/** These only prepare for the verb after "and": "sit down and write the letter". */
+export const PREPARATORY_VERBS = parseWordSet(
+  `come, go online, go out, hurry up, sit down`,
+);
+
+/** Verbs whose objects are fixtures, some of which look like verbs: "clean the sink and shower". */
+export const UPKEEP_VERBS = parseWordSet(`
+  clean, descale, disinfect, fix, repair, replace, scrub, unblock, unclog, wipe
+`);

@@ -3,6 +3,7 @@ import * as fillerPhrases from './fillerPhrases';
 import * as functionWords from './functionWords';
 import * as labels from './labels';
 import * as nouns from './nouns';
+import { listEntries } from './parseWordList';
 import * as requestWords from './requestWords';
 import * as scheduleContextWords from './scheduleContextWords';
 import * as scheduleWords from './scheduleWords';
@@ -28,7 +29,7 @@ function getKeys(entry) {
 test.each(LISTS)(
   '%s is written in token keys, so every entry can match',
   (_name, list) => {
-    const entries = Array.isArray(list) ? list : [...list.keys()];
+    const entries = listEntries(list);
 
     expect(entries.map(getKeys)).toEqual(entries);
   },
