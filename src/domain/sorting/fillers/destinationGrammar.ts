@@ -40,7 +40,7 @@ const matchAddVerb = matchPhrases(ADD_VERBS);
 const matchOwner = matchPhrases(['my', 'the', 'our', 'your', 'a', 'this']);
 const matchTaskListNoun = matchPhrases(TASK_LIST_NOUNS);
 
-/** "my current to do list", "the calendar", "my list of things to do". */
+/** "my spring to do list", "the calendar", "my list of things to do". */
 export const matchListName: Matcher = matchSequence(
   matchFirst(
     matchPhrases(OWN_LIST_NAMES),

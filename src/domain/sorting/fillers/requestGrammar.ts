@@ -127,7 +127,7 @@ const matchEventNoun = matchSequence(
   matchFirst(matchSchedule, matchPhrases(['with', 'at'])),
 );
 
-/** The "put" of "put dentist appointment at three". */
+/** The "add" of "add yoga class on Sunday". */
 export const matchAddEventVerb: Matcher = matchSequence(
   matchPhrases(ADD_EVENT_VERBS),
   matchNegativeLookahead(matchPhrases(['up', 'off', 'out'])),

@@ -33,7 +33,7 @@ export const ADD_VERBS = parseWordList(`
   set up, slot, stick, tack, throw, toss, write, write down, writing
 `);
 
-/** Verbs that enter an event without naming a calendar: "put dentist appointment at three". */
+/** Verbs that enter an event without naming a calendar: "add yoga class on Sunday". */
 export const ADD_EVENT_VERBS = parseWordList(`
   add, add event, add new event, create, create event, enter, mark, mark down, new event, note,
   pencil in, put, put down, put in, set
