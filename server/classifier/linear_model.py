@@ -27,7 +27,7 @@ class LinearModel:
         with gzip.open(path, "rt", encoding="utf-8") as file:
             records = map(json.loads, file)
             header = next(records)
-            # A 16-bit array takes a third of the memory of a list of integers.
+            # An array stores 2 bytes per score, where a list would hold an object for each.
             scores_by_feature = {name: array("h", scores) for name, *scores in records}
         return cls(**header, scores_by_feature=scores_by_feature)
 

@@ -8,7 +8,7 @@ from spacy.vocab import Vocab
 
 from classifier.tokenizer import WORD_PATTERN
 
-FREQUENT_WORD_COUNT = 100_000
+FREQUENT_WORD_COUNT = 60_000
 EMBEDDING_SIZE = 2000
 RBF_GAMMA = 0.5
 

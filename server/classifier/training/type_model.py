@@ -4,6 +4,7 @@ from sklearn.feature_extraction import DictVectorizer
 from sklearn.linear_model import LogisticRegression
 
 from classifier.features import FIRST_WORD_PREFIX, Features, extract_type_features
+from classifier.labels import TypeName
 from classifier.linear_model import LinearModel
 from classifier.tokenizer import split_words
 from classifier.training.examples import Example
@@ -12,6 +13,9 @@ from classifier.training.export import export_model
 # A smaller scale regularizes a group of columns more strongly.
 WORD_EMBEDDING_SCALE = 1.3
 EXACT_MATCH_SCALE = 0.3
+
+# Other has the most varied titles, so at full weight it attracts unfamiliar titles of every type.
+CLASS_WEIGHTS = {TypeName.OTHER.value: 0.4}
 
 
 def build_feature_matrix(rows: list[Features], column_names: list[str]) -> sparse.csr_array:
@@ -31,7 +35,7 @@ def train_type_model(*, examples: list[Example], embeddings: dict[str, np.ndarra
         build_feature_matrix(rows, first_word_names) @ embedding_matrix,
         build_feature_matrix(rows, exact_names) * EXACT_MATCH_SCALE,
     ]
-    regression = LogisticRegression(C=10, max_iter=1000)
+    regression = LogisticRegression(C=10, class_weight=CLASS_WEIGHTS, max_iter=1000)
     regression.fit(sparse.hstack(column_groups), [example.type_name.value for example in examples])
 
     # The regression is linear, so each embedding reduces to one weight per label.
