@@ -7,8 +7,14 @@ export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+const SINGLE_SPACED_ASCII = /^[!-~]+( [!-~]+)*$/;
+
 /** Removes differences of case, accents, quote style and whitespace. */
 export function normalizeForSearch(text: string): string {
+  // Unicode normalization is slow on Hermes, and sorting calls this for every title.
+  if (SINGLE_SPACED_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return collapseWhitespace(text)
     .normalize('NFKD')
     .toLowerCase()

@@ -7,6 +7,7 @@ import {
 } from '../wordLists/functionWords';
 import { parseWordList } from '../wordLists/parseWordList';
 import { DAY_NAME_MODIFIERS } from '../wordLists/scheduleContextWords';
+import { WEEKDAYS_BY_NAME } from '../wordLists/scheduleWords';
 import { isDayToken } from './schedulePhrase';
 
 /** A schedule phrase before any other word modifies that word. */
@@ -61,6 +62,20 @@ export function isPartOfRange(tokens: Token[], index: number): boolean {
   return (
     isDayToken(tokens[index]) &&
     (continuesAsRange(tokens, index, -1) || continuesAsRange(tokens, index, 1))
+  );
+}
+
+/** "mon wed fri", "Monday, Thursday". */
+export function isPartOfWeekdayList(tokens: Token[], index: number): boolean {
+  const isWeekdayAt = (otherIndex: number) =>
+    WEEKDAYS_BY_NAME.has(getKey(tokens, otherIndex).replace(/^on /, ''));
+  return (
+    isWeekdayAt(index) &&
+    [-1, 1].some(step =>
+      isWeekdayAt(
+        index + (getKey(tokens, index + step) === ',' ? 2 * step : step),
+      ),
+    )
   );
 }
 

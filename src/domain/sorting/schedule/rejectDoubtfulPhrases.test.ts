@@ -36,6 +36,10 @@ describe.each([
     ],
   ],
   [
+    'is one of several weekdays',
+    ['gym mon wed fri', 'swim on Monday, Thursday'],
+  ],
+  [
     'describes the object',
     [
       'pack lunch for tomorrow',

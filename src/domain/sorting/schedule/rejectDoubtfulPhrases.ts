@@ -1,17 +1,18 @@
 import { matchPhrases } from '../tokens/matchers';
 import { hasOnlyWords, isWord, type Token } from '../tokens/token';
 import { readVerbPhrase } from '../tokens/verbPhrases';
+import { DETERMINERS } from '../wordLists/functionWords';
+import { SCHEDULING_VERBS } from '../wordLists/requestWords';
 import {
   EMBEDDING_WORDS,
   RECURRENCE_WORDS,
 } from '../wordLists/scheduleContextWords';
-import { DETERMINERS } from '../wordLists/functionWords';
-import { SCHEDULING_VERBS } from '../wordLists/requestWords';
 import { isDoubtfulDuration } from './isDoubtfulDuration';
 import {
   completesPreviousWord,
   isPartOfName,
   isPartOfRange,
+  isPartOfWeekdayList,
   modifiesNextWord,
 } from './phraseNeighbours';
 import { isDayToken, type SchedulePhrase } from './schedulePhrase';
@@ -118,6 +119,7 @@ function isTrusted(
   if (
     isPartOfName(tokens, index) ||
     isPartOfRange(tokens, index) ||
+    isPartOfWeekdayList(tokens, index) ||
     (phrase.type === 'date' && context.hasUnsupportedRecurrence)
   ) {
     return false;

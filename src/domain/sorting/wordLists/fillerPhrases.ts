@@ -33,7 +33,7 @@ export const AMBIGUOUS_OPENING_PHRASES = parseWordList(`
   alexa, better, but, cool, cortana, damn, dear, finally, first, first of all, first off, first up,
   firstly, go ahead and, god, going to, gonna, great, hello, hi, hopefully, i, i can, i feel like,
   i forgot, i know, ideally, jot down, just, kind of, last, last thing, like, make a note,
-  most importantly, next, next up, note down, now, olly, p.s, plus, possibly, ps, quickly, really,
+  most importantly, next, next up, note down, now, p.s, plus, possibly, ps, quickly, really,
   right, second, secondly, shoot, siri, so, sorry, still, sure, take a note, third, to, try and,
   try to, wait, well, yes, yo
 `);
