@@ -75,7 +75,7 @@ export const darkColors: Colors = {
   mintText: '#A4EBCD',
 };
 
-export interface ColorPair {
+interface ColorPair {
   fill: ColorName;
   text: ColorName;
 }

@@ -1,7 +1,7 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { DiscardDialog } from '../components/DiscardDialog/DiscardDialog';
+import { ConfirmDialog } from '../components/ConfirmDialog/ConfirmDialog';
 
 interface EditorExit {
   /** Closes the screen without asking. */
@@ -37,9 +37,13 @@ export function useEditorExit(hasUnsavedChanges: boolean): EditorExit {
       navigation.goBack();
     },
     discardDialog: blockedAction && (
-      <DiscardDialog
-        onKeepEditing={() => setBlockedAction(null)}
-        onDiscard={() => discardChanges(blockedAction)}
+      <ConfirmDialog
+        title="Leave without saving?"
+        message="Your changes here aren’t saved yet."
+        cancelLabel="Keep editing"
+        confirmLabel="Discard changes"
+        onCancel={() => setBlockedAction(null)}
+        onConfirm={() => discardChanges(blockedAction)}
       />
     ),
   };

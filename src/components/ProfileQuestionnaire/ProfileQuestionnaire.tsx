@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { clamp } from '../../domain/numbers/clamp';
 import type { ProfileAnswers } from '../../domain/profile/profile';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
@@ -19,27 +20,28 @@ const ILLUSTRATION_MIN_SIZE = 72;
 const HEIGHT_WITHOUT_ILLUSTRATION = 660;
 
 interface ProfileQuestionnaireProps {
-  initialAnswers: ProfileAnswers;
+  answers: ProfileAnswers;
+  onChange: (answers: ProfileAnswers) => void;
   submitLabel: string;
-  onSubmit: (answers: ProfileAnswers) => void;
+  /** The label of the button that submits before the last question. */
   exitLabel: string;
-  /** Receives the answers given so far. */
-  onExit: (answers: ProfileAnswers) => void;
+  onSubmit: () => void;
 }
 
 export function ProfileQuestionnaire({
-  initialAnswers,
+  answers,
+  onChange,
   submitLabel,
-  onSubmit,
   exitLabel,
-  onExit,
+  onSubmit,
 }: ProfileQuestionnaireProps) {
   const styles = useStyles(createProfileQuestionnaireStyles);
   const spareHeight =
     useWindowDimensions().height - HEIGHT_WITHOUT_ILLUSTRATION;
-  const [answers, setAnswers] = useState(initialAnswers);
+
   const [questionIndex, setQuestionIndex] = useState(0);
   const { field, title, pose, options } = PROFILE_QUESTIONS[questionIndex];
+  useAnnouncement(questionIndex > 0 ? title : null);
   const isLastQuestion = questionIndex === PROFILE_QUESTIONS.length - 1;
 
   return (
@@ -64,16 +66,12 @@ export function ProfileQuestionnaire({
               />
             ))}
           </View>
-          <Button
-            label={exitLabel}
-            variant="text"
-            onPress={() => onExit(answers)}
-          />
+          <Button label={exitLabel} variant="text" onPress={onSubmit} />
         </View>
       }
       footer={
         isLastQuestion ? (
-          <Button label={submitLabel} onPress={() => onSubmit(answers)} />
+          <Button label={submitLabel} onPress={onSubmit} />
         ) : (
           <Button
             label="Next"
@@ -109,7 +107,7 @@ export function ProfileQuestionnaire({
               key={option.title}
               option={option}
               isSelected={option.answer[field] === answers[field]}
-              onPress={() => setAnswers({ ...answers, ...option.answer })}
+              onPress={() => onChange({ ...answers, ...option.answer })}
             />
           ))}
         </View>

@@ -4,7 +4,7 @@ import { DEFAULT_TYPE_IDS, type DefaultTypeName } from '../taskTypes/taskType';
 import { countCodePoints } from '../text/text';
 
 export const MAX_ITEMS_PER_CALL = 10;
-export const MAX_CHARACTERS_PER_CALL = 3000;
+const MAX_CHARACTERS_PER_CALL = 3000;
 
 export type FallbackReason =
   | 'offline'
@@ -12,7 +12,7 @@ export type FallbackReason =
   | 'noAnswer'
   | 'tooManyItems';
 
-export interface CloudResult {
+interface CloudResult {
   bucket: Bucket;
   typeName: DefaultTypeName;
 }

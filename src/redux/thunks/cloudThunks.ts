@@ -15,7 +15,7 @@ import { selectIsPlusActive, selectSettings } from '../selectors';
 import type { AppThunk } from '../store';
 import { updateSettings } from './preferenceThunks';
 
-export interface SortOutcome {
+interface SortOutcome {
   items: SortedItem[];
   fallbackReason: FallbackReason | null;
 }

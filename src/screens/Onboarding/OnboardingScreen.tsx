@@ -1,25 +1,24 @@
+import { useState } from 'react';
 import { ProfileQuestionnaire } from '../../components/ProfileQuestionnaire/ProfileQuestionnaire';
-import {
-  DEFAULT_ANSWERS,
-  type ProfileAnswers,
-} from '../../domain/profile/profile';
+import { DEFAULT_ANSWERS } from '../../domain/profile/profile';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useAppDispatch } from '../../redux/hooks';
 import { saveProfile } from '../../redux/thunks/preferenceThunks';
 
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();
-  const finishOnboarding = useAsyncHandler((answers: ProfileAnswers) =>
+  const [answers, setAnswers] = useState(DEFAULT_ANSWERS);
+  const finishOnboarding = useAsyncHandler(() =>
     dispatch(saveProfile(answers)),
   );
 
   return (
     <ProfileQuestionnaire
-      initialAnswers={DEFAULT_ANSWERS}
+      answers={answers}
+      onChange={setAnswers}
       submitLabel="Let’s begin"
-      onSubmit={finishOnboarding}
       exitLabel="Skip"
-      onExit={finishOnboarding}
+      onSubmit={finishOnboarding}
     />
   );
 }

@@ -1,29 +1,34 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { ProfileQuestionnaire } from '../../components/ProfileQuestionnaire/ProfileQuestionnaire';
-import type { ProfileAnswers } from '../../domain/profile/profile';
-import { useAsyncHandler } from '../../hooks/useAsyncHandler';
-import type { ScreenPropsOf } from '../../navigation/routes';
+import { useSubmitHandler } from '../../hooks/useAsyncHandler';
+import { useEditorExit } from '../../hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectAnswers } from '../../redux/selectors';
 import { saveProfile } from '../../redux/thunks/preferenceThunks';
 
-export function ProfileEditorScreen({
-  navigation,
-}: ScreenPropsOf<'ProfileEditor'>) {
+export function ProfileEditorScreen() {
   const dispatch = useAppDispatch();
   const savedAnswers = useAppSelector(selectAnswers);
-  const closeScreen = () => navigation.popTo('Settings');
-  const saveAnswers = useAsyncHandler(async (answers: ProfileAnswers) => {
+  const [answers, setAnswers] = useState(savedAnswers);
+  const { closeEditor, discardDialog } = useEditorExit(
+    !shallowEqual(answers, savedAnswers),
+  );
+  const saveAnswers = useSubmitHandler(async () => {
     await dispatch(saveProfile(answers));
-    closeScreen();
+    closeEditor();
   });
 
   return (
-    <ProfileQuestionnaire
-      initialAnswers={savedAnswers}
-      submitLabel="Save"
-      onSubmit={saveAnswers}
-      exitLabel="Done"
-      onExit={saveAnswers}
-    />
+    <>
+      <ProfileQuestionnaire
+        answers={answers}
+        onChange={setAnswers}
+        submitLabel="Save"
+        exitLabel="Done"
+        onSubmit={saveAnswers}
+      />
+      {discardDialog}
+    </>
   );
 }

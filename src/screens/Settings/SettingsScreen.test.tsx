@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   expectFailureMessage,
   expectText,
@@ -9,6 +9,7 @@ import { failCommits } from '../../../test/databaseHelpers';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressByRole } from '../../../test/userActions';
 import { darkColors } from '../../constants/colors';
+import { ProfileEditorScreen } from '../ProfileEditor/ProfileEditorScreen';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
@@ -29,6 +30,18 @@ test('saves changed answers', async () => {
   await pressButton('Done');
 
   expectText('Work · Normal steps · 60 min · No limit');
+});
+
+test('a system back action with changed answers asks first', async () => {
+  await renderSettings();
+  await pressButton(/^Your answers/);
+  await pressByRole('radio', /^Work/);
+
+  act(() =>
+    screen.UNSAFE_getByType(ProfileEditorScreen).props.navigation.goBack(),
+  );
+
+  expectText('Leave without saving?');
 });
 
 test.each([

@@ -1,10 +1,11 @@
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import LockIcon from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { BottomSheet } from '../../../components/BottomSheet/BottomSheet';
 import { Button } from '../../../components/Button/Button';
-import { DiscardDialog } from '../../../components/DiscardDialog/DiscardDialog';
+import { ButtonPair } from '../../../components/ButtonPair/ButtonPair';
+import { FieldError } from '../../../components/FieldError/FieldError';
 import { Notice } from '../../../components/Notice/Notice';
 import { TextField } from '../../../components/TextField/TextField';
 import {
@@ -51,6 +52,48 @@ export function BookmarkSheet({ task, bookmark, onClose }: BookmarkSheetProps) {
     onClose();
   });
 
+  function renderFooter(): ReactNode {
+    // Not a dialog: iOS can fail to dismiss two stacked modals at once.
+    if (isConfirmingDiscard) {
+      return (
+        <>
+          <FieldError message="Leave without saving?" />
+          <ButtonPair
+            primary={
+              <Button
+                label="Keep editing"
+                isCompact
+                onPress={() => setIsConfirmingDiscard(false)}
+              />
+            }
+            secondary={
+              <Button
+                label="Discard changes"
+                variant="danger"
+                isCompact
+                onPress={onClose}
+              />
+            }
+          />
+        </>
+      );
+    }
+    return isPlusActive ? (
+      <Button
+        label="Save bookmark"
+        icon={BookmarkIcon}
+        disabled={FIELD_LABELS.some(([field]) => getFieldError(field))}
+        onPress={handleSave}
+      />
+    ) : (
+      <Notice
+        icon={LockIcon}
+        message="Your bookmark is kept. Changing it needs Plus."
+        isCentered
+      />
+    );
+  }
+
   return (
     <BottomSheet
       label={task.title}
@@ -60,22 +103,7 @@ export function BookmarkSheet({ task, bookmark, onClose }: BookmarkSheetProps) {
           ? onClose
           : () => setIsConfirmingDiscard(true)
       }
-      footer={
-        isPlusActive ? (
-          <Button
-            label="Save bookmark"
-            icon={BookmarkIcon}
-            disabled={FIELD_LABELS.some(([field]) => getFieldError(field))}
-            onPress={handleSave}
-          />
-        ) : (
-          <Notice
-            icon={LockIcon}
-            message="Your bookmark is kept. Changing it needs Plus."
-            isCentered
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       {FIELD_LABELS.map(([field, label]) => (
         <TextField
@@ -93,12 +121,6 @@ export function BookmarkSheet({ task, bookmark, onClose }: BookmarkSheetProps) {
           onChangeText={text => setFields({ ...fields, [field]: text })}
         />
       ))}
-      {isConfirmingDiscard && (
-        <DiscardDialog
-          onKeepEditing={() => setIsConfirmingDiscard(false)}
-          onDiscard={onClose}
-        />
-      )}
     </BottomSheet>
   );
 }

@@ -1,8 +1,7 @@
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { Button } from '../../../components/Button/Button';
-import { Dialog } from '../../../components/Dialog/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { RowGroup } from '../../../components/RowGroup/RowGroup';
 import { Section } from '../../../components/Section/Section';
@@ -59,27 +58,17 @@ export function DataSection() {
         />
       </RowGroup>
       {isDialogOpen && (
-        <Dialog
+        <ConfirmDialog
           title="Delete all data?"
           message={
             isPlusActive
               ? `${DELETE_WARNING} Your Plus subscription continues.`
               : DELETE_WARNING
           }
-          onClose={() => setIsDialogOpen(false)}
-          actions={
-            <>
-              <Button
-                label="Keep my data"
-                onPress={() => setIsDialogOpen(false)}
-              />
-              <Button
-                label="Delete everything"
-                variant="danger"
-                onPress={handleDelete}
-              />
-            </>
-          }
+          cancelLabel="Keep my data"
+          confirmLabel="Delete everything"
+          onCancel={() => setIsDialogOpen(false)}
+          onConfirm={handleDelete}
         />
       )}
     </Section>

@@ -2,8 +2,7 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button/Button';
-import { Dialog } from '../../../components/Dialog/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton/IconButton';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { getTaskTypeAppearance } from '../../../components/TaskTypeChip/taskTypeAppearance';
@@ -50,20 +49,13 @@ export function CustomTypeRow({ taskType }: { taskType: TaskType }) {
         <TypeNameSheet taskType={taskType} onClose={closeModal} />
       )}
       {openModal === 'delete' && (
-        <Dialog
+        <ConfirmDialog
           title={`Delete “${taskType.name}”?`}
           message="Its tasks stay, and become Other."
-          onClose={closeModal}
-          actions={
-            <>
-              <Button label="Keep it" onPress={closeModal} />
-              <Button
-                label="Delete type"
-                variant="danger"
-                onPress={handleDelete}
-              />
-            </>
-          }
+          cancelLabel="Keep it"
+          confirmLabel="Delete type"
+          onCancel={closeModal}
+          onConfirm={handleDelete}
         />
       )}
     </>
