@@ -80,3 +80,10 @@ test.each(['3/4', '3/4/2027'])(
 test('rejects a date without a year that has just passed', () => {
   expect(getDate('10 Jan')).toBeNull();
 });
+
+test.each(['25/1/0227', '25/1/1027', '25/1/2207'])(
+  'rejects "%s", which is over 100 years from today',
+  text => {
+    expect(getDate(text)).toBeNull();
+  },
+);

@@ -16,7 +16,8 @@ const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 /** A date without a year that is further ahead passed in the last week, and may mean an overdue task. */
 const MAX_DAYS_AHEAD_WITHOUT_YEAR = 357;
-const MAX_DAYS_AHEAD = 100 * 365;
+/** A date further in the past or future has a mistyped year. */
+const MAX_DAYS_FROM_TODAY = 100 * 365;
 
 /** `monthOffset` counts from the month of `date`. Day 0 is the last day of the month before. */
 function getDayInMonth(date: Date, monthOffset: number, day: number): Date {
@@ -112,8 +113,10 @@ export function resolveDate(
     (date.getTime() - todayDate.getTime()) / MILLISECONDS_PER_DAY;
   const isYearInferred =
     expression.type === 'calendar' && expression.isYearInferred;
-  return dayCount >
-    (isYearInferred ? MAX_DAYS_AHEAD_WITHOUT_YEAR : MAX_DAYS_AHEAD)
+  const maxDayCount = isYearInferred
+    ? MAX_DAYS_AHEAD_WITHOUT_YEAR
+    : MAX_DAYS_FROM_TODAY;
+  return Math.abs(dayCount) > maxDayCount
     ? null
     : { date: date.toISOString().split('T')[0], dayCount };
 }
