@@ -18,8 +18,11 @@ test.each([
   ['every mon-wed', [1, 2, 3]],
   ['on weekdays', [1, 2, 3, 4, 5]],
   ['every weekend', [0, 6]],
+  ['every weekday and Saturday', [1, 2, 3, 4, 5, 6]],
+  ['on Fridays and weekends', [0, 5, 6]],
   ['daily', [0, 1, 2, 3, 4, 5, 6]],
   ['every day except Sunday', [1, 2, 3, 4, 5, 6]],
+  ['daily except weekends and Fridays', [1, 2, 3, 4]],
 ])('reads "%s" as %j', (text, expected) => {
   expect(getWeekdays(text)).toEqual(expected);
 });

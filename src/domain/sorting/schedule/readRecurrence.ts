@@ -4,6 +4,7 @@ import { getKey, type ReadResult, type Token } from '../tokens/token';
 import {
   DAY_PARTS,
   WEEKDAYS_BY_ADVERB,
+  WEEKDAYS_BY_GROUP_NAME,
   WEEKDAYS_BY_NAME,
   WEEKDAYS_BY_PERIOD,
 } from '../wordLists/scheduleWords';
@@ -62,7 +63,8 @@ function parseWeekdayWord(key: string): Weekday[] | null {
 
 /** One word of weekdays, or "Monday to Friday". */
 function readWeekdayGroup(tokens: Token[], index: number): WeekdaysResult {
-  const weekdays = parseWeekdayWord(getKey(tokens, index));
+  const key = getKey(tokens, index);
+  const weekdays = WEEKDAYS_BY_GROUP_NAME.get(key) ?? parseWeekdayWord(key);
   if (weekdays === null) {
     return null;
   }
@@ -75,9 +77,16 @@ function readWeekdayGroup(tokens: Token[], index: number): WeekdaysResult {
     : { value: listWeekdayRange(weekdays[0], last), endIndex: index + 3 };
 }
 
-/** "Monday, Wednesday and Friday". */
-function readWeekdayList(tokens: Token[], index: number): WeekdaysResult {
-  let list = readWeekdayGroup(tokens, index);
+/** "Monday, Wednesday and Friday". The first word can also be a key of `namedSets`. */
+function readWeekdayList(
+  tokens: Token[],
+  index: number,
+  namedSets: ReadonlyMap<string, Weekday[]>,
+): WeekdaysResult {
+  const namedSet = namedSets.get(getKey(tokens, index));
+  let list = namedSet
+    ? { value: namedSet, endIndex: index + 1 }
+    : readWeekdayGroup(tokens, index);
   while (list && list.value.length < ALL_WEEKDAYS.length) {
     const groupIndex =
       matchListDelimiter(tokens, list.endIndex) ?? list.endIndex;
@@ -90,22 +99,11 @@ function readWeekdayList(tokens: Token[], index: number): WeekdaysResult {
   return list;
 }
 
-function readWeekdays(
-  tokens: Token[],
-  index: number,
-  namedSets: ReadonlyMap<string, Weekday[]>,
-): WeekdaysResult {
-  const value = namedSets.get(getKey(tokens, index));
-  return value
-    ? { value, endIndex: index + 1 }
-    : readWeekdayList(tokens, index);
-}
-
 /** Without "every", only an adverb or a plural recurs: "daily", "Mondays". */
 function readPluralWeekdays(tokens: Token[], index: number): WeekdaysResult {
   const key = getKey(tokens, index);
   return WEEKDAYS_BY_ADVERB.has(key) || key.endsWith('days')
-    ? readWeekdays(tokens, index, WEEKDAYS_BY_ADVERB)
+    ? readWeekdayList(tokens, index, WEEKDAYS_BY_ADVERB)
     : null;
 }
 
@@ -119,7 +117,7 @@ export function readRecurrence(
   const included =
     everyEndIndex === null
       ? readPluralWeekdays(tokens, daysIndex)
-      : readWeekdays(tokens, daysIndex, WEEKDAYS_BY_PERIOD);
+      : readWeekdayList(tokens, daysIndex, WEEKDAYS_BY_PERIOD);
   if (included === null) {
     return null;
   }
@@ -128,7 +126,7 @@ export function readRecurrence(
   const excluded =
     excludedIndex === null
       ? null
-      : readWeekdays(tokens, excludedIndex, WEEKDAYS_BY_ADVERB);
+      : readWeekdayList(tokens, excludedIndex, WEEKDAYS_BY_ADVERB);
   const weekdays = ALL_WEEKDAYS.filter(
     weekday =>
       included.value.includes(weekday) && !excluded?.value.includes(weekday),

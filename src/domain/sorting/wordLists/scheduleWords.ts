@@ -45,11 +45,16 @@ export const WEEKDAYS_BY_PERIOD = mapNames<Weekday[]>([
   ['weekend', [0, 6]],
 ]);
 
+/** Words that can be listed with weekday names: "Fridays and weekends". */
+export const WEEKDAYS_BY_GROUP_NAME = mapNames<Weekday[]>([
+  ['weekdays, workdays, weeknights', [1, 2, 3, 4, 5]],
+  ['weekends', [0, 6]],
+]);
+
 /** Words that state a recurrence without "every". */
 export const WEEKDAYS_BY_ADVERB = mapNames<Weekday[]>([
   ['daily, everyday, nightly', [0, 1, 2, 3, 4, 5, 6]],
-  ['weekdays, workdays, weeknights', [1, 2, 3, 4, 5]],
-  ['weekends', [0, 6]],
+  ...WEEKDAYS_BY_GROUP_NAME,
 ]);
 
 export const MINUTES_BY_UNIT = mapNames([
