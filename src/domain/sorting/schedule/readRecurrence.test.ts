@@ -14,6 +14,7 @@ test.each([
   ['every mon/wed/fri', [1, 3, 5]],
   ['every Monday and Monday', [1]],
   ['on Mondays and Sundays', [0, 1]],
+  ['on Tuesdays and Thursday', [2, 4]],
   ['every Friday to Monday', [0, 1, 5, 6]],
   ['every mon-wed', [1, 2, 3]],
   ['on weekdays', [1, 2, 3, 4, 5]],
@@ -36,4 +37,12 @@ test.each([
   'every Monday except Monday',
 ])('reads no weekdays in "%s"', text => {
   expect(getWeekdays(text)).toBeNull();
+});
+
+test.each([
+  ['on Mondays, Saturday call Jo', [1]],
+  ['on weekdays Saturday call Jo', [1, 2, 3, 4, 5]],
+  ['on weekends, Tuesday call Jo', [0, 6]],
+])('ends the list before the singular day in "%s"', (text, expected) => {
+  expect(readRecurrence(tokenize(text), 0).value.weekdays).toEqual(expected);
 });

@@ -43,6 +43,10 @@ function parseWeekday(name: string): Weekday | undefined {
   return WEEKDAYS_BY_NAME.get(name.endsWith('days') ? name.slice(0, -1) : name);
 }
 
+function isPluralDay(key: string): boolean {
+  return key.endsWith('days') || WEEKDAYS_BY_GROUP_NAME.has(key);
+}
+
 function listWeekdayRange(first: Weekday, last: Weekday): Weekday[] {
   const twoWeeks = [...ALL_WEEKDAYS, ...ALL_WEEKDAYS];
   const firstIndex = twoWeeks.indexOf(first);
@@ -77,6 +81,19 @@ function readWeekdayGroup(tokens: Token[], index: number): WeekdaysResult {
     : { value: listWeekdayRange(weekdays[0], last), endIndex: index + 3 };
 }
 
+/** True for the singular in "on Mondays, Saturday call Jo", unless "and" joins it to the plural. */
+function isSeparateDate(
+  tokens: Token[],
+  listEndIndex: number,
+  dayIndex: number,
+): boolean {
+  return (
+    isPluralDay(getKey(tokens, listEndIndex - 1)) &&
+    getKey(tokens, dayIndex - 1) !== 'and' &&
+    getKey(tokens, dayIndex).endsWith('day')
+  );
+}
+
 /** "Monday, Wednesday and Friday". The first word can also be a key of `namedSets`. */
 function readWeekdayList(
   tokens: Token[],
@@ -91,7 +108,7 @@ function readWeekdayList(
     const groupIndex =
       matchListDelimiter(tokens, list.endIndex) ?? list.endIndex;
     const group = readWeekdayGroup(tokens, groupIndex);
-    if (group === null) {
+    if (group === null || isSeparateDate(tokens, list.endIndex, groupIndex)) {
       break;
     }
     list = { value: [...list.value, ...group.value], endIndex: group.endIndex };
@@ -102,7 +119,7 @@ function readWeekdayList(
 /** Without "every", only an adverb or a plural recurs: "daily", "Mondays". */
 function readPluralWeekdays(tokens: Token[], index: number): WeekdaysResult {
   const key = getKey(tokens, index);
-  return WEEKDAYS_BY_ADVERB.has(key) || key.endsWith('days')
+  return WEEKDAYS_BY_ADVERB.has(key) || isPluralDay(key)
     ? readWeekdayList(tokens, index, WEEKDAYS_BY_ADVERB)
     : null;
 }
