@@ -46,3 +46,9 @@ test.each([
 ])('ends the list before the singular day in "%s"', (text, expected) => {
   expect(readRecurrence(tokenize(text), 0).value.weekdays).toEqual(expected);
 });
+
+test('does not start a range at "weekends"', () => {
+  const tokens = tokenize('on Fridays and weekends until Monday');
+
+  expect(readRecurrence(tokens, 0).value.weekdays).toEqual([0, 5, 6]);
+});

@@ -68,7 +68,11 @@ function parseWeekdayWord(key: string): Weekday[] | null {
 /** One word of weekdays, or "Monday to Friday". */
 function readWeekdayGroup(tokens: Token[], index: number): WeekdaysResult {
   const key = getKey(tokens, index);
-  const weekdays = WEEKDAYS_BY_GROUP_NAME.get(key) ?? parseWeekdayWord(key);
+  const namedGroup = WEEKDAYS_BY_GROUP_NAME.get(key);
+  if (namedGroup) {
+    return { value: namedGroup, endIndex: index + 1 };
+  }
+  const weekdays = parseWeekdayWord(key);
   if (weekdays === null) {
     return null;
   }
