@@ -1,5 +1,6 @@
+import type { TrieNode } from '../tokens/trie';
 import { isVerb, type Keyword } from './keywords/listKeywords';
-import { getKeywordTrie, type TrieNode } from './keywordTrie';
+import { getKeywordTrie, type KeywordEntry } from './keywordTrie';
 import { listWordForms } from './wordForms';
 
 export interface KeywordMatch {
@@ -13,7 +14,7 @@ export interface KeywordMatch {
  * term counts there as a weak term.
  */
 function getKeyword(
-  { verb, term }: TrieNode,
+  { verb, term }: KeywordEntry,
   isLeading: boolean,
 ): Keyword | undefined {
   if (isLeading) {
@@ -29,8 +30,8 @@ function findLongestKeyword(
 ): Keyword | undefined {
   let longest: Keyword | undefined;
 
-  function visitNode(node: TrieNode, wordIndex: number): void {
-    const keyword = getKeyword(node, startIndex === 0);
+  function visitNode(node: TrieNode<KeywordEntry>, wordIndex: number): void {
+    const keyword = node.value && getKeyword(node.value, startIndex === 0);
     if (keyword && keyword.words.length > (longest?.words.length ?? 0)) {
       longest = keyword;
     }

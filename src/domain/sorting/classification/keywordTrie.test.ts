@@ -5,7 +5,7 @@ test('builds the trie once', () => {
 });
 
 test('keeps the verb and the term of one word', () => {
-  expect(getKeywordTrie().children.get('book')).toMatchObject({
+  expect(getKeywordTrie().children.get('book').value).toMatchObject({
     verb: { typeName: 'Errands' },
     term: { typeName: 'Other' },
   });

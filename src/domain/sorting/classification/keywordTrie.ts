@@ -1,37 +1,27 @@
+import { createTrieNode, insertPhrase, type TrieNode } from '../tokens/trie';
 import { listTerms, listVerbs, type Keyword } from './keywords/listKeywords';
 
-/** The path from the root spells a phrase, one word per edge. */
-export interface TrieNode {
+export interface KeywordEntry {
   verb?: Keyword;
   term?: Keyword;
-  children?: Map<string, TrieNode>;
 }
 
-let cachedTrie: TrieNode | undefined;
+let cachedTrie: TrieNode<KeywordEntry> | undefined;
 
-/** Returns the node of `words`, after creating the nodes that are missing. */
-function insertPhrase(root: TrieNode, words: string[]): TrieNode {
-  return words.reduce((node, word) => {
-    node.children ??= new Map();
-    const child = node.children.get(word) ?? {};
-    node.children.set(word, child);
-    return child;
-  }, root);
-}
-
-function buildKeywordTrie(): TrieNode {
-  const root: TrieNode = {};
+function buildKeywordTrie(): TrieNode<KeywordEntry> {
+  const root = createTrieNode<KeywordEntry>();
   for (const verb of listVerbs()) {
-    insertPhrase(root, verb.words).verb = verb;
+    insertPhrase(root, verb.words).value = { verb };
   }
   for (const term of listTerms()) {
-    insertPhrase(root, term.words).term = term;
+    const node = insertPhrase(root, term.words);
+    node.value = { ...node.value, term };
   }
   return root;
 }
 
 /** Builds the trie on the first call, so that it adds nothing to the app's start-up time. */
-export function getKeywordTrie(): TrieNode {
+export function getKeywordTrie(): TrieNode<KeywordEntry> {
   cachedTrie ??= buildKeywordTrie();
   return cachedTrie;
 }

@@ -1,5 +1,5 @@
-import { buildTrie, type TrieNode } from './phraseReader';
 import type { Token } from './token';
+import { buildTrie, type TrieNode } from './trie';
 
 /** Returns the index after a match that starts at `index`, or null. Matchers never backtrack. */
 export interface Matcher {
